@@ -1,0 +1,9 @@
+module.exports = {
+    arrowParens: 'avoid',
+    bracketSameLine: true,
+    printWidth: 120,
+    singleQuote: true,
+    tabWidth: 4,
+    trailingComma: 'all',
+    overrides: [{ files: '*.md', options: { tabWidth: 2 } }],
+};

@@ -1,0 +1,27 @@
+const transformed = [
+    '(jest-)?react-native.*',
+    '@react-native.*',
+    '@react-navigation',
+    '@notifee',
+    '@shopify',
+    'lucide-react-native',
+    'standard-navigation',
+];
+
+module.exports = {
+    projects: [
+        {
+            displayName: 'logic',
+            testMatch: ['<rootDir>/__tests__/{engine,storage,motion,simulator,android}/**/*.test.ts'],
+        },
+        {
+            displayName: 'native',
+            preset: '@react-native/jest-preset',
+            testMatch: ['<rootDir>/__tests__/{platform,screens}/**/*.test.{ts,tsx}'],
+            resolver: 'react-native-reanimated/jest/resolver',
+            setupFiles: ['react-native-gesture-handler/jestSetup'],
+            transform: { '\\.mjs$': 'babel-jest' },
+            transformIgnorePatterns: [`node_modules/(?!(${transformed.join('|')})/)`],
+        },
+    ],
+};
