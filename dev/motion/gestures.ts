@@ -1,0 +1,34 @@
+import type { Rotation } from '../../src/engine/motion/sample';
+
+/** An acceleration in g, in device axes. */
+export interface Vector {
+    x: number;
+    y: number;
+    z: number;
+}
+
+const RADIANS = Math.PI / 180;
+const SHAKE_HZ = 4.5;
+const SHAKE_WIND_UP_MS = 80;
+
+/** What a still phone reads. Positive pitch raises the screen's top edge; positive roll turns it to face right. */
+export function gravity(pitchDeg: number, rollDeg: number, rotation: Rotation = 0): Vector {
+    const level = Math.cos(pitchDeg * RADIANS);
+    const right = -level * Math.sin(rollDeg * RADIANS);
+    const up = Math.sin(pitchDeg * RADIANS);
+    return turn({ x: right, y: up, z: level * Math.cos(rollDeg * RADIANS) }, rotation);
+}
+
+/** The same reading after the phone is turned anticlockwise in the plane of its glass. */
+export function turn({ x, y, z }: Vector, degrees: number): Vector {
+    const cos = Math.cos(degrees * RADIANS);
+    const sin = Math.sin(degrees * RADIANS);
+    return { x: x * cos + y * sin, y: y * cos - x * sin, z };
+}
+
+/** What a side-to-side shake adds to gravity, `ms` after it starts. The hand swings on a slight arc about the elbow. */
+export function shakeAt(ms: number, peakG: number): Vector {
+    const phase = (2 * Math.PI * SHAKE_HZ * ms) / 1000;
+    const size = peakG * Math.max(0, Math.min(1, ms / SHAKE_WIND_UP_MS));
+    return { x: size * Math.sin(phase), y: -0.15 * size * Math.cos(phase) ** 2, z: 0.1 * size * Math.cos(phase) };
+}

@@ -1,0 +1,169 @@
+import { record } from './history';
+import { isTurned, poseOf, type Pose } from './pose';
+import type { Rotation, SensorSample } from './sample';
+
+export type { Pose };
+
+export interface TiltRule {
+    angleDeg: number;
+    holdMs: number;
+    sideways: boolean;
+    baseline: Pose;
+}
+
+export interface TiltReading {
+    /** Signed degrees from the baseline, on the axis that counts most now. */
+    offset: number;
+    axis: 'pitch' | 'roll';
+    /** From 0 to 1 towards the trigger, or towards the release while triggered. */
+    hold: number;
+}
+
+export interface TiltDetector {
+    /** Takes 10 Hz or faster and decides at 10 Hz. A null rule only tracks the pose; another object restarts the hold. */
+    push(sample: SensorSample, rotation: Rotation, rule: TiltRule | null): 'trigger' | 'release' | null;
+    /** The same object until a decision changes it. */
+    reading(): TiltReading | null;
+    /** The mean of the last second, or null until that much has been seen. */
+    restingPose(): Pose | null;
+    /** Goes back to untriggered and keeps the pose history, for a new baseline. */
+    release(): void;
+    /** Forgets everything, for when the sensor stops. */
+    reset(): void;
+}
+
+export const RELEASE_GAP_DEG = 10;
+
+const DECISION_MS = 100;
+const RESTING_MS = 1000;
+/** About one footstep, and five samples at 10 Hz. */
+const SMOOTHING_MS = 450;
+/** How long a turned phone waits for Android to report the new display rotation. */
+const TURN_GRACE_MS = 1500;
+/** Finer than a sensor resolves, so that rounding cannot keep an exact angle from counting. */
+const TOLERANCE_DEG = 0.1;
+
+/** Whether pitch, which ends at ±90°, can get `angleDeg` above and below the baseline. */
+export function reachable(baselinePitch: number, angleDeg: number): { raise: boolean; lower: boolean } {
+    const room = 90 - angleDeg + TOLERANCE_DEG;
+    return { raise: baselinePitch <= room, lower: baselinePitch >= -room };
+}
+
+function leadingAxis(pose: Pose, { sideways, baseline }: TiltRule): TiltReading['axis'] {
+    return sideways && Math.abs(pose.roll - baseline.roll) > Math.abs(pose.pitch - baseline.pitch) ? 'roll' : 'pitch';
+}
+
+/** Whether a pose is in the trigger zone or, once triggered, in the release zone. */
+function inZone(pose: Pose, rule: TiltRule, triggered: boolean): boolean {
+    const axis = leadingAxis(pose, rule);
+    const angle = Math.abs(pose[axis] - rule.baseline[axis]);
+    return triggered
+        ? angle <= rule.angleDeg - RELEASE_GAP_DEG + TOLERANCE_DEG
+        : angle >= rule.angleDeg - TOLERANCE_DEG;
+}
+
+/** The newest samples that span a footstep: an odd number of them, so that their median is a real reading. */
+function lastStep(history: SensorSample[], now: number): SensorSample[] {
+    const count = history.length - history.findIndex(sample => now - sample.t <= SMOOTHING_MS);
+    return history.slice(count % 2 === 1 ? -count : count < history.length ? -count - 1 : 1);
+}
+
+function median(samples: SensorSample[], axis: 'x' | 'y' | 'z'): number {
+    return samples.map(sample => sample[axis]).sort((a, b) => a - b)[(samples.length - 1) / 2]!;
+}
+
+export function createTiltDetector(): TiltDetector {
+    const history: SensorSample[] = [];
+    let rotation: Rotation = 0;
+    let lastRule: TiltRule | null = null;
+    let reading: TiltReading | null = null;
+    let triggered = false;
+    let decisionDue = 0;
+    let restartedAt = 0;
+    let heldSince: number | null = null;
+    let turnedSince: number | null = null;
+
+    function restartHold(now: number) {
+        restartedAt = now;
+        heldSince = null;
+        turnedSince = null;
+        if (reading && reading.hold > 0) {
+            reading = { ...reading, hold: 0 };
+        }
+    }
+
+    function decide({ x, y, z, t }: SensorSample, rule: TiltRule) {
+        const step = lastStep(history, t);
+        const pose = poseOf(median(step, 'x'), median(step, 'y'), median(step, 'z'), rotation);
+        const smoothedIn = inZone(pose, rule, triggered);
+        const newestIn = inZone(poseOf(x, y, z, rotation), rule, triggered);
+
+        if (smoothedIn) {
+            heldSince ??= Math.max(restartedAt, step[(step.length - 1) / 2]!.t);
+        } else if (!newestIn) {
+            heldSince = null;
+        }
+        turnedSince = !triggered && heldSince !== null && isTurned(pose, rule.baseline) ? (turnedSince ?? t) : null;
+        if (turnedSince !== null && t - turnedSince < TURN_GRACE_MS) {
+            heldSince = t;
+        }
+
+        const hold = heldSince === null ? 0 : Math.min(1, (t - heldSince) / rule.holdMs);
+        const axis = leadingAxis(pose, rule);
+        const offset = pose[axis] - rule.baseline[axis];
+        if (offset !== reading?.offset || axis !== reading.axis || hold !== reading.hold) {
+            reading = { offset, axis, hold };
+        }
+        if (hold < 1 || !smoothedIn || !newestIn) {
+            return null;
+        }
+        triggered = !triggered;
+        restartHold(t);
+        return triggered ? 'trigger' : 'release';
+    }
+
+    return {
+        push(sample, displayRotation, rule) {
+            const outcome = record(history, sample, RESTING_MS);
+            if (outcome === 'broken' || displayRotation !== rotation || rule !== lastRule) {
+                rotation = displayRotation;
+                lastRule = rule;
+                restartHold(sample.t);
+            }
+            if (!rule) {
+                reading = null;
+            }
+            if (outcome === 'broken' || !rule) {
+                decisionDue = sample.t + DECISION_MS;
+                return null;
+            }
+            if (outcome === 'repeated') {
+                return null;
+            }
+            const interval = sample.t - history[history.length - 2]!.t;
+            if (sample.t + interval / 2 < decisionDue) {
+                return null;
+            }
+            decisionDue = sample.t + DECISION_MS;
+            return decide(sample, rule);
+        },
+        reading: () => reading,
+        restingPose() {
+            const span = (history[history.length - 1]?.t ?? 0) - (history[0]?.t ?? 0);
+            if (span < RESTING_MS - 1.5 * DECISION_MS) {
+                return null;
+            }
+            const sum = (axis: 'x' | 'y' | 'z') => history.reduce((total, sample) => total + sample[axis], 0);
+            return poseOf(sum('x'), sum('y'), sum('z'), rotation);
+        },
+        release() {
+            triggered = false;
+            restartHold(history[history.length - 1]?.t ?? 0);
+        },
+        reset() {
+            history.length = 0;
+            triggered = false;
+            reading = null;
+        },
+    };
+}
