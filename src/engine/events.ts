@@ -1,0 +1,103 @@
+import type { Rotation } from './motion/sample';
+
+/** What Android says about itself. Each change arrives as a whole new copy, in order. */
+export interface PhoneStatus {
+    /** The main Activity: started, stopped, or not there at all (never opened, finished or swiped away). */
+    app: 'visible' | 'hidden' | 'closed';
+    canOverlay: boolean;
+    canPost: boolean;
+    /** Notification access can be granted while Android has not bound the listener. */
+    listener: 'denied' | 'granted' | 'connected';
+    /** The accessibility service is connected now, whatever Settings lists. */
+    fullCover: boolean;
+    /** The highest window alpha that still passes touches: 1 on Android 11, usually 0.8 from 12. */
+    touchLimit: number;
+    screenOn: boolean;
+    /** The phone's own lock screen is up. */
+    keyguard: boolean;
+    ringing: boolean;
+    /** The system's theme, not Sidelong's. */
+    dark: boolean;
+    rotation: Rotation;
+    /** The whole display in dp as it is turned now, bars and cutout included. */
+    width: number;
+    height: number;
+    hasAccelerometer: boolean;
+}
+
+/** What the notification, the tile and the widget can ask for. */
+export const COMMANDS = [
+    'off',
+    'pause',
+    'resume',
+    'disarm',
+    'rebaseline',
+    'windowOn',
+    'windowOff',
+    'shortcutOn',
+    'shortcutOff',
+] as const;
+export type Command = (typeof COMMANDS)[number];
+
+/** The first finger, in dp from the display's top left corner. A second finger cancels it. */
+export interface Touch {
+    phase: 'down' | 'move' | 'up' | 'cancel';
+    x: number;
+    y: number;
+    /** In ms, comparable only with other touches. */
+    t: number;
+    /** It lies on Fake Crash's Close button. */
+    onClose: boolean;
+}
+
+export type HandleMove = 'up' | 'down' | 'swap';
+
+export interface AppFacts {
+    packageName: string;
+    /** The package name when Android will not give a label. */
+    label: string;
+    /** The default or the system dialer. */
+    dialer: boolean;
+    /** False when the package cannot be looked up. */
+    preinstalled: boolean;
+    /** Has a launcher icon in this profile, and so appears in `InstalledApps.list`. */
+    launchable: boolean;
+}
+
+/** Never its title or text. */
+export interface NotificationFacts {
+    key: string;
+    app: AppFacts;
+    /** One of Android's `Notification.CATEGORY_*` values. */
+    category: string | null;
+    groupKey: string;
+    /** `Notification.when`: apps move it for a new message and tend to leave it for an update. */
+    when: number;
+    summary: boolean;
+    clearable: boolean;
+    alertsOnce: boolean;
+    fullScreen: boolean;
+    callStyle: boolean;
+    media: boolean;
+}
+
+/** A window that came to the front. `other` is a dialog, the shade, a menu or anything else that is no Activity. */
+export interface FrontWindow {
+    packageName: string;
+    kind: 'activity' | 'keyboard' | 'other';
+}
+
+export type PhoneEvent =
+    /** Boot, an update, the tile coming into view, a widget being placed, or a change of date. */
+    | { type: 'wake' }
+    | { type: 'status'; status: PhoneStatus }
+    | { type: 'command'; command: Command }
+    | { type: 'frontWindow'; window: FrontWindow }
+    | { type: 'notification'; facts: NotificationFacts }
+    | { type: 'panicTouch'; touch: Touch }
+    | { type: 'handleTouch'; touch: Touch }
+    /** A screen reader's actions on the panic window and on the handle. */
+    | { type: 'panicRelease' }
+    | { type: 'handleMove'; move: HandleMove }
+    /** The shell removed the panic window, because a touch went unacknowledged for 5 s. */
+    | { type: 'panicAbandoned' };

@@ -1,0 +1,162 @@
+import type { AppFacts, Command, PhoneEvent, PhoneStatus } from './events';
+import type { SensorSample } from './motion/sample';
+import type { Scene } from './scene/types';
+
+export type Cancel = () => void;
+
+export interface Clock {
+    /** Milliseconds since boot, sleep included. Setting the date does not move it. */
+    now(): number;
+    /** Epoch milliseconds, for dates only. */
+    wall(): number;
+    /** Runs in the background too, but stalls while the phone sleeps. */
+    delay(ms: number, run: () => void): Cancel;
+}
+
+/** Calls that are not awaited may land out of order. */
+export interface SettingsStore {
+    get(key: string): Promise<string | null>;
+    set(key: string, value: string): Promise<void>;
+    clear(): Promise<void>;
+}
+
+export type QuickMethod = 'device' | 'biometric';
+
+/** `unavailable`: the phone lacks the method, or Android has destroyed the key behind it. */
+export type PromptResult = 'ok' | 'cancelled' | 'lockedOut' | 'unavailable';
+
+/** Every call rejects when the Keystore fails. */
+export interface SecretStore {
+    /** Called at every start, so it loads no crypto. */
+    hasPin(): Promise<boolean>;
+    setPin(pin: string): Promise<void>;
+    verifyPin(pin: string): Promise<boolean>;
+    availableMethods(): Promise<Record<QuickMethod, boolean>>;
+    /** Makes a new key behind this method, which may prompt. The other method's key is left alone. */
+    enrol(method: QuickMethod, title: string): Promise<PromptResult>;
+    /** The biometric prompt accepts the device credential too. */
+    authenticate(method: QuickMethod, title: string): Promise<PromptResult>;
+    /** Removes both methods' keys, then the PIN. */
+    clear(): Promise<void>;
+}
+
+export type SensorRate = 10 | 50;
+
+export interface SensorSource {
+    /** One listener at a time: cancel before listening at another rate. Nothing is delivered after a cancel. */
+    listen(hz: SensorRate, onSample: (sample: SensorSample) => void, onError: (error: unknown) => void): Cancel;
+}
+
+export interface OverlayController {
+    /** Replaces whatever is shown, on either host, and resolves once drawn. A rejection leaves no window. */
+    show(scene: Scene): Promise<void>;
+    hide(): Promise<void>;
+    /** Proves that the engine is alive; see the `panicAbandoned` event. */
+    acknowledgeTouch(): void;
+}
+
+export interface FullCoverService {
+    /** Starts or stops `frontWindow` events. The choice outlasts a reconnection, but not the process. */
+    watchFrontWindow(on: boolean): void;
+    switchOff(): void;
+}
+
+export interface ServiceNotice {
+    title: string;
+    body: string;
+    /** At most three. One with `opensApp` brings Sidelong to the front as well as sending its command. */
+    actions: { command: Command; label: string; opensApp: boolean }[];
+}
+
+/** The engine never overlaps calls to `run` and `stop`. */
+export interface GuardService {
+    /** Starts the service or updates its notification. Resolves once it really runs; rejects when refused. */
+    run(notice: ServiceNotice): Promise<void>;
+    /** Does nothing when it is not running. */
+    stop(): Promise<void>;
+    /** Called once, while the bundle is first evaluated. */
+    onAction(handle: (command: Command) => Promise<void>): void;
+}
+
+/** A silent notification that names no app. */
+export interface Replacement {
+    /** From 0 to 19. Posting to a slot again replaces what is in it. */
+    slot: number;
+    title: string;
+    /** A tap opens what this notification would have opened or, failing that, its app. */
+    key: string;
+    packageName: string;
+}
+
+export interface NotificationGate {
+    /** A key that has already gone is not an error. */
+    cancel(key: string): Promise<void>;
+    post(replacement: Replacement): Promise<void>;
+    clearReplacements(): Promise<void>;
+    rebind(): void;
+}
+
+export interface InstalledApps {
+    /** Every app with a launcher icon, once each, in any order. */
+    list(): Promise<AppFacts[]>;
+    /** An image URI, or null when the app has none. */
+    icon(packageName: string): Promise<string | null>;
+}
+
+/** What the tile and the widget show. A tap sends `shortcutOff` if it showed active, and `shortcutOn` if not. */
+export interface ShortcutFace {
+    active: boolean;
+    label: string;
+    detail: string;
+    /** A tap brings Sidelong to the front as well as sending its command. */
+    opensApp: boolean;
+}
+
+/** A launcher never says what became of a widget, so that request ends at `asked`. */
+export type AddResult = 'added' | 'alreadyAdded' | 'declined' | 'asked' | 'unsupported';
+
+export interface Shortcuts {
+    publish(face: ShortcutFace): Promise<void>;
+    requestAdd(kind: 'tile' | 'widget'): Promise<AddResult>;
+}
+
+export type SystemPage = 'overlay' | 'listener' | 'fullCover' | 'appInfo';
+
+export interface Phone {
+    /** The status now. Changes from this call on arrive as events. */
+    status(): PhoneStatus;
+    /**
+     * Hands over the events queued so far before it returns, and later ones as they come. The handler resolves
+     * when their effects have been applied, so that a broadcast can keep the process alive until then.
+     */
+    onEvents(handle: (events: PhoneEvent[]) => Promise<void>): void;
+    openPage(page: SystemPage): Promise<void>;
+    openNotificationSettings(packageName: string): Promise<void>;
+    /** `blocked`: Android shows no prompt, so only its settings can grant it. A change arrives as an event. */
+    requestPost(): Promise<'granted' | 'denied' | 'blocked'>;
+    /** From the background, Android may ignore this. */
+    openApp(): void;
+    /** A private app is blank in Recents, and after each return until `revealApp`. */
+    setAppPrivate(on: boolean): void;
+    revealApp(): void;
+    toast(text: string): void;
+    /** One light tick. */
+    haptic(): void;
+    /** Writes to the device's own log. */
+    report(error: unknown): void;
+}
+
+/** Everything outside the engine. Methods that return no promise do not throw. */
+export interface Ports {
+    apps: InstalledApps;
+    clock: Clock;
+    fullCover: FullCoverService;
+    gate: NotificationGate;
+    overlay: OverlayController;
+    phone: Phone;
+    secrets: SecretStore;
+    sensors: SensorSource;
+    service: GuardService;
+    settings: SettingsStore;
+    shortcuts: Shortcuts;
+}
