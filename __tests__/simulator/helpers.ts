@@ -1,0 +1,33 @@
+import { createPhone } from '../../dev/phone';
+
+export const NOTICE = { title: 'On', body: '', actions: [{ command: 'off', label: 'Off', opensApp: false }] };
+export const FACE = { active: true, label: 'Guard', detail: 'On', opensApp: false };
+
+export const scene = (changes = {}) => ({
+    host: 'overlay',
+    windowAlpha: 0.8,
+    fill: { ground: { color: '#000000', alpha: 0.5 }, pattern: null },
+    band: null,
+    panic: null,
+    ...changes,
+});
+
+/** A phone whose app only hands out its ports and notes what it hears. */
+export function openPhone(options = {}) {
+    const phone = createPhone(
+        ports => {
+            const events = [];
+            ports.phone.status();
+            ports.phone.onEvents(async batch => {
+                events.push(...batch);
+            });
+            ports.service.onAction(async command => {
+                events.push({ type: 'action', command });
+            });
+            return { ...ports, heard: type => events.filter(event => event.type === type) };
+        },
+        { granted: ['overlay', 'post'], ...options },
+    );
+    phone.openApp();
+    return phone;
+}

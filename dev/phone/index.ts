@@ -1,0 +1,98 @@
+import type { PhoneEvent } from '../../src/engine/events';
+import type { Ports } from '../../src/engine/ports';
+import { Device } from './device';
+import { motionActions } from './motion';
+import { navigationActions } from './navigation';
+import { notificationActions } from './notifications';
+import { touchActions } from './overlay';
+import { createPorts } from './ports';
+import { statusOf, touchFate, visibleScene } from './rules';
+import { serviceActions } from './service';
+import { shortcutActions } from './shortcuts';
+import { NEW_PHONE, type PhoneData } from './state';
+import { systemActions } from './system';
+import { manualTime, Timeline, type TimeSource } from './timeline';
+
+export { appFacts, PACKAGES } from './apps';
+export { EXEMPTION_MS, REBIND_MS } from './device';
+export { WATCHDOG_MS } from './overlay';
+export { DEVICE_PIN, OTHER_PIN, TEST_PIN, WRONG_PIN } from './pins';
+export { digestPin } from './secrets';
+export { PERMISSIONS, READING_PITCH } from './state';
+export type { Fault, Part, Permission, PhoneConfig, PhoneData, PhoneState } from './state';
+export { realTime } from './timeline';
+
+export interface PhoneOptions extends Partial<PhoneData> {
+    time?: TimeSource;
+    iconFor?: (packageName: string) => string | null;
+}
+
+/** An unlocked phone at its launcher. `main` runs each time Android starts Sidelong's process, and not before. */
+export function createPhone<App>(main: (ports: Ports) => App, options: PhoneOptions = {}) {
+    const { time = manualTime, iconFor = packageName => `icon://${packageName}`, ...data } = options;
+    const timeline = new Timeline(time);
+    let app: App;
+    const device = new Device({ ...NEW_PHONE, ...data }, timeline, process => {
+        app = main(createPorts(process, iconFor));
+    });
+    const observations = {
+        store: device.store,
+        /** What `main` returned to the running process. */
+        get app(): App {
+            if (!device.process) {
+                throw new Error('Sidelong is not running');
+            }
+            return app;
+        },
+        get running() {
+            return device.process !== null;
+        },
+        get state() {
+            return device.state;
+        },
+        get status() {
+            return statusOf(device.state);
+        },
+        get visibleScene() {
+            return visibleScene(device.state);
+        },
+        get touches() {
+            return touchFate(device.state);
+        },
+        /** The app's `delay` calls that have neither run nor been cancelled. */
+        get pendingTimers() {
+            return device.process?.timers.size ?? 0;
+        },
+        get pendingWrites() {
+            return device.process?.writes.length ?? 0;
+        },
+        /** Counts by port method, such as `overlay.show`. Reading the clock is not counted. */
+        get calls(): Readonly<Record<string, number>> {
+            return { ...device.calls };
+        },
+    };
+    return Object.assign(observations, {
+        ...systemActions(device),
+        ...navigationActions(device),
+        ...notificationActions(device),
+        ...serviceActions(device),
+        ...shortcutActions(device),
+        ...touchActions(device),
+        ...motionActions(device),
+        resetCalls() {
+            device.calls = {};
+        },
+        /** Queues a raw event, starting the process if need be. */
+        send: (event: PhoneEvent) => device.wake(event),
+        now: () => device.uptime(),
+        wall: () => device.wall(),
+        /** Lets everything happen that needs no time. */
+        settle: () => timeline.advance(0),
+        /** Lets time pass, with every timer and sensor sample on the way. */
+        advance: (ms: number) => timeline.advance(ms),
+        /** As `advance`, but the sensor has a gap, so that hours cost no more than seconds. */
+        skip: (ms: number) => timeline.skip(ms),
+    });
+}
+
+export type SimulatedPhone<App> = ReturnType<typeof createPhone<App>>;

@@ -1,0 +1,223 @@
+import type { NotificationFacts } from '../../src/engine/events';
+import type { Rotation } from '../../src/engine/motion/sample';
+import type {
+    QuickMethod,
+    Replacement,
+    SensorRate,
+    ServiceNotice,
+    ShortcutFace,
+    SystemPage,
+} from '../../src/engine/ports';
+import type { Scene } from '../../src/engine/scene/types';
+import { MIN_APPS, PACKAGES } from './apps';
+
+export const PERMISSIONS = ['overlay', 'post', 'listener', 'fullCover'] as const;
+export type Permission = (typeof PERMISSIONS)[number];
+
+/** A stand-in that can fail or lag. Failing `events` holds them back, as a stuck JavaScript thread would. */
+export type Part =
+    | 'storageRead'
+    | 'storageWrite'
+    | 'secrets'
+    | 'overlay'
+    | 'service'
+    | 'sensor'
+    | 'gate'
+    | 'apps'
+    | 'shortcuts'
+    | 'pages'
+    | 'events';
+
+export interface Fault {
+    fail?: boolean;
+    lagMs?: number;
+}
+
+export type Answer = 'accept' | 'cancel' | 'lockOut';
+
+export interface Prompt {
+    kind: QuickMethod | 'post' | 'tile' | 'widget';
+    title: string;
+}
+
+export interface SettingsPage {
+    kind: SystemPage | 'notifications';
+    packageName: string;
+}
+
+export interface Posted {
+    facts: NotificationFacts;
+    title: string;
+    text: string;
+}
+
+/** The hardware and the system's settings: whatever `configure` may change at any moment. */
+export interface PhoneConfig {
+    android: 11 | 16;
+    dark: boolean;
+    rotation: Rotation;
+    /** In dp, held upright. */
+    width: number;
+    height: number;
+    fontScale: number;
+    hasAccelerometer: boolean;
+    appCount: number;
+    /** Sideloaded: on Android 16, Settings refuses special access until App info lifts this. */
+    restricted: boolean;
+    bankHidesOverlays: boolean;
+    tileAdded: boolean;
+    widgetAdded: boolean;
+    /** Android will not bind the notification listener, however it is asked. */
+    listenerStuck: boolean;
+    /** Starting the foreground service kills the process. */
+    serviceCrashes: boolean;
+    /** Answers each system prompt without showing it. */
+    autoAnswer: Answer | null;
+}
+
+/** What outlasts a reboot. Plain JSON. */
+export interface PhoneData extends PhoneConfig {
+    granted: readonly Permission[];
+    postDenials: number;
+    hasScreenLock: boolean;
+    hasFingerprint: boolean;
+    stored: Readonly<Record<string, string>>;
+    pinDigest: string | null;
+    keys: readonly QuickMethod[];
+    faults: Partial<Record<Part, Fault>>;
+    /** How far the phone's date is ahead of the timeline's. */
+    clockOffsetMs: number;
+}
+
+/** What Sidelong's process holds, and takes with it. */
+export interface ProcessState {
+    /** Counts up with each start; null while there is no process. */
+    pid: number | null;
+    /** Counts up with each new main Activity; null while there is none. */
+    activity: number | null;
+    /** The window as it was added. Android may be hiding it: see `visibleScene`. */
+    scene: Scene | null;
+    /** Non-null exactly while the foreground service runs. */
+    notice: ServiceNotice | null;
+    sensorRate: SensorRate | null;
+    tile: ShortcutFace | null;
+    listenerBound: boolean;
+    fullCoverBound: boolean;
+    watchingFront: boolean;
+    appPrivate: boolean;
+    /** Sidelong's content is blanked. */
+    veiled: boolean;
+    prompt: Prompt | null;
+}
+
+/** What lasts until a reboot. */
+export interface BootState {
+    screenOn: boolean;
+    keyguard: boolean;
+    /** No app runs between a reboot and the first unlock. */
+    awaitingUnlock: boolean;
+    call: 'ringing' | 'active' | null;
+    front: string;
+    /** The Settings page that is open, and the app that Back returns to from it. */
+    page: SettingsPage | null;
+    pageOpener: string;
+    /** Latest first. */
+    recents: readonly string[];
+    recentsOpen: boolean;
+    shadeOpen: boolean;
+    keyboardOpen: boolean;
+    /** Other apps' notifications, latest first. */
+    shade: readonly Posted[];
+    replacements: readonly Replacement[];
+    widget: ShortcutFace | null;
+}
+
+export interface PhoneState extends PhoneData, BootState, ProcessState {
+    pitch: number;
+    roll: number;
+    /** What moves the phone, besides how it is held. */
+    moving: 'shake' | 'recording' | null;
+    toasts: readonly string[];
+    haptics: number;
+    /** What the app reported, and what its event handlers threw. */
+    errors: readonly unknown[];
+    /** Breaches of the ports' contracts by the app. */
+    misuse: readonly string[];
+    /** Sidelong's notifications that Android dropped for being too many or too fast. */
+    droppedPosts: number;
+}
+
+export const READING_PITCH = 40;
+
+export const FACTORY_DATA: PhoneData = {
+    android: 16,
+    dark: false,
+    rotation: 0,
+    width: 360,
+    height: 780,
+    fontScale: 1,
+    hasAccelerometer: true,
+    appCount: MIN_APPS,
+    restricted: false,
+    bankHidesOverlays: false,
+    tileAdded: false,
+    widgetAdded: false,
+    listenerStuck: false,
+    serviceCrashes: false,
+    autoAnswer: null,
+    granted: [],
+    postDenials: 0,
+    hasScreenLock: true,
+    hasFingerprint: true,
+    stored: {},
+    pinDigest: null,
+    keys: [],
+    faults: {},
+    clockOffsetMs: 0,
+};
+
+export const NO_PROCESS: ProcessState = {
+    pid: null,
+    activity: null,
+    scene: null,
+    notice: null,
+    sensorRate: null,
+    tile: null,
+    listenerBound: false,
+    fullCoverBound: false,
+    watchingFront: false,
+    appPrivate: false,
+    veiled: false,
+    prompt: null,
+};
+
+export const FRESH_BOOT: BootState = {
+    screenOn: true,
+    keyguard: false,
+    awaitingUnlock: false,
+    call: null,
+    front: PACKAGES.launcher,
+    page: null,
+    pageOpener: PACKAGES.launcher,
+    recents: [],
+    recentsOpen: false,
+    shadeOpen: false,
+    keyboardOpen: false,
+    shade: [],
+    replacements: [],
+    widget: null,
+};
+
+export const NEW_PHONE: PhoneState = {
+    ...FACTORY_DATA,
+    ...FRESH_BOOT,
+    ...NO_PROCESS,
+    pitch: READING_PITCH,
+    roll: 0,
+    moving: null,
+    toasts: [],
+    haptics: 0,
+    errors: [],
+    misuse: [],
+    droppedPosts: 0,
+};
