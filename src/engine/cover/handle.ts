@@ -1,0 +1,48 @@
+import type { Settings } from '../../storage/documents';
+import type { Core } from '../core';
+import type { HandleMove, Touch } from '../events';
+import { movedPosition } from '../scene/band';
+
+/** A finger that stays within this many dp has tapped. */
+const TAP_SLOP = 8;
+
+/** Dragging the handle moves the band. A tap, or a drag across the middle, sends the handle to the other edge. */
+export function createHandle({ get, keeper }: Core) {
+    let drag: { from: Touch; cover: Settings['cover']; moved: boolean } | null = null;
+
+    function move(how: HandleMove) {
+        const { settings, phone } = get();
+        const { cover } = settings;
+        if (how === 'swap') {
+            keeper.save('cover', { handleEdge: cover.handleEdge === 'left' ? 'right' : 'left' });
+        } else {
+            const distance = (how === 'up' ? -0.5 : 0.5) * cover.bandHeight;
+            keeper.save('cover', { bandPosition: movedPosition(cover, phone, distance) });
+        }
+    }
+
+    function onTouch(touch: Touch) {
+        const { settings, phone } = get();
+        if (touch.phase === 'down') {
+            drag = { from: touch, cover: settings.cover, moved: false };
+        }
+        if (!drag) {
+            return;
+        }
+        drag.moved ||= Math.hypot(touch.x - drag.from.x, touch.y - drag.from.y) > TAP_SLOP;
+        if (drag.moved && touch.phase !== 'cancel') {
+            keeper.change('cover', {
+                bandPosition: movedPosition(drag.cover, phone, touch.y - drag.from.y),
+                handleEdge: touch.x < phone.width / 2 ? 'left' : 'right',
+            });
+        } else if (touch.phase === 'up') {
+            move('swap');
+        }
+        if (touch.phase === 'up' || touch.phase === 'cancel') {
+            drag = null;
+            keeper.sync();
+        }
+    }
+
+    return { move, onTouch };
+}

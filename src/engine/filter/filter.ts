@@ -1,0 +1,88 @@
+import type { HiddenMode } from '../../storage/documents';
+import { isAlwaysAllowed } from '../apps/packages';
+import type { Core } from '../core';
+import type { NotificationFacts } from '../events';
+import { createReplacements } from './replacements';
+import { filterStatus } from './select';
+import { createTally } from './tally';
+
+const mustPass = (facts: NotificationFacts) =>
+    isAlwaysAllowed(facts.app) ||
+    facts.category === 'call' ||
+    facts.category === 'alarm' ||
+    facts.callStyle ||
+    facts.fullScreen ||
+    facts.media ||
+    !facts.clearable;
+
+function localDate(wall: number): string {
+    const offsetMs = new Date(wall).getTimezoneOffset() * 60_000;
+    return new Date(wall - offsetMs).toISOString().slice(0, 10);
+}
+
+/** Decides what becomes of each posted notification. */
+export function createFilter(core: Core) {
+    const { get, keeper, ports, report } = core;
+    const replacements = createReplacements(core);
+    const judge = createTally();
+
+    function count(more: number) {
+        const today = localDate(ports.clock.wall());
+        keeper.save('notifications', ({ hiddenToday, counterDate }) => ({
+            hiddenToday: (counterDate === today ? hiddenToday : 0) + more,
+            counterDate: today,
+        }));
+    }
+
+    function setAllowed({ packageName, label }: { packageName: string; label: string }, allowed: boolean) {
+        const rule = { label, allowed, updatedAt: new Date(ports.clock.wall()).toISOString() };
+        keeper.save('notificationRules', ({ rules }) => ({ rules: { ...rules, [packageName]: rule } }));
+    }
+
+    async function hide(facts: NotificationFacts) {
+        await ports.gate.cancel(facts.key);
+        const { notifications, notificationRules } = get().settings;
+        if (!facts.app.launchable && !notificationRules.rules[facts.app.packageName]) {
+            setAllowed(facts.app, false);
+        }
+        const verdict = judge(facts, ports.clock.now());
+        if (verdict === 'news') {
+            count(1);
+        }
+        if (verdict !== 'echo' && notifications.hiddenMode === 'generic') {
+            replacements.add(facts.key, facts.app.packageName);
+        }
+    }
+
+    /** Refuses, and returns false, if the result would be generic mode with no permission to post. */
+    function configure(change: { filterEnabled: boolean } | { hiddenMode: HiddenMode }): boolean {
+        const { settings, phone } = get();
+        const { filterEnabled, hiddenMode } = { ...settings.notifications, ...change };
+        const turnsGenericOn = hiddenMode === 'generic' && (filterEnabled || 'hiddenMode' in change);
+        if (turnsGenericOn && !phone.canPost) {
+            return false;
+        }
+        keeper.save('notifications', change);
+        return true;
+    }
+
+    return {
+        setAllowed,
+        setEnabled: (filterEnabled: boolean) => configure({ filterEnabled }),
+        setHiddenMode: (hiddenMode: HiddenMode) => configure({ hiddenMode }),
+        clearReplacements: replacements.clear,
+        onPosted(facts: NotificationFacts) {
+            const state = get();
+            const allowed = state.settings.notificationRules.rules[facts.app.packageName]?.allowed;
+            if (filterStatus(state) === 'on' && !allowed && !mustPass(facts)) {
+                hide(facts).catch(report);
+            }
+        },
+        checkDate() {
+            const { hiddenToday, counterDate } = get().settings.notifications;
+            if (hiddenToday > 0 && counterDate !== localDate(ports.clock.wall())) {
+                count(0);
+            }
+        },
+    };
+}

@@ -1,0 +1,135 @@
+import { PROMPT_TITLES } from '../../constants/shell';
+import type { LockMethod } from '../../storage/documents';
+import type { Core } from '../core';
+import type { PromptResult } from '../ports';
+import { type PinProblem, pinProblem } from './pin';
+import type { Session } from './session';
+import { createVerifier, type PinCheck } from './verifier';
+
+export type PromptOutcome = PromptResult | 'error';
+
+/** Privacy Lock: the ways in, and changing them. */
+export function createLock(core: Core, session: Session) {
+    const { get, keeper, ports, report } = core;
+    const { patch } = session;
+    const verifier = createVerifier(core, session);
+    /** Android has destroyed the method's key, so the next PIN makes a new one. */
+    let keyLost = false;
+
+    /** Null when the Keystore fails. */
+    const ask = <T>(call: Promise<T>) =>
+        call.catch(error => {
+            report(error);
+            return null;
+        });
+
+    function record(hasPin: boolean) {
+        patch({ hasPin, locked: hasPin && get().lock.locked, storeFailed: false, mayChangePin: false });
+        if (hasPin !== get().settings.lock.pinSet) {
+            keeper.save('lock', hasPin ? { pinSet: true } : { pinSet: false, method: 'none' });
+        }
+    }
+
+    async function authenticate(title: string, onOk: () => void): Promise<PromptOutcome> {
+        const { method } = get().settings.lock;
+        if (method === 'none') {
+            return 'unavailable';
+        }
+        const result = await session.prompt(() => ports.secrets.authenticate(method, title), onOk);
+        keyLost = result === 'unavailable';
+        return result;
+    }
+
+    async function setMethod(method: LockMethod): Promise<PromptOutcome | 'needsPin'> {
+        const choose = () => keeper.save('lock', { method });
+        if (method === 'none') {
+            choose();
+            return 'ok';
+        }
+        if (!get().lock.hasPin) {
+            return 'needsPin';
+        }
+        return session.prompt(() => ports.secrets.enrol(method, PROMPT_TITLES.enrol), choose);
+    }
+
+    async function erase(): Promise<'ok' | 'error'> {
+        if ((await ask(ports.secrets.clear())) === null) {
+            return 'error';
+        }
+        record(false);
+        verifier.forgive();
+        return 'ok';
+    }
+
+    const actions = {
+        setMethod,
+        /** Asks the Keystore again what it offers and, if it failed at launch, whether there is a PIN. */
+        async refresh() {
+            const hasPin = get().lock.storeFailed ? await ask(ports.secrets.hasPin()) : null;
+            if (hasPin !== null) {
+                patch({ locked: hasPin });
+                record(hasPin);
+            }
+            patch({ methods: (await ask(ports.secrets.availableMethods())) ?? get().lock.methods });
+        },
+        async unlock(pin: string): Promise<PinCheck> {
+            const result = await verifier.check(pin);
+            if (result === 'ok') {
+                session.open();
+            }
+            if (result === 'ok' && keyLost) {
+                const { method } = get().settings.lock;
+                keyLost = false;
+                setMethod('none');
+                setMethod(method);
+            }
+            return result;
+        },
+        unlockQuickly: () => authenticate(PROMPT_TITLES.unlock, session.open),
+        /** The current PIN allows one `setPin` or `removePin`. */
+        async confirmPin(pin: string): Promise<PinCheck> {
+            const result = await verifier.check(pin);
+            patch({ mayChangePin: result === 'ok' });
+            session.followApp();
+            return result;
+        },
+        /** "Forgot PIN": the chosen method allows one `setPin`, which then unlocks. */
+        recoverPin: () => authenticate(PROMPT_TITLES.recover, () => patch({ mayChangePin: true })),
+        abandonPinChange: () => patch({ mayChangePin: false }),
+        async setPin(pin: string): Promise<'ok' | 'needsCurrent' | 'error' | PinProblem> {
+            const { hasPin, mayChangePin } = get().lock;
+            const refusal = hasPin && !mayChangePin ? 'needsCurrent' : pinProblem(pin);
+            if (refusal) {
+                return refusal;
+            }
+            // The copy is stored first, so that it never says "no PIN" while there is one.
+            await keeper.save('lock', { pinSet: true });
+            if ((await ask(ports.secrets.setPin(pin))) === null) {
+                keeper.save('lock', { pinSet: hasPin });
+                return 'error';
+            }
+            record(true);
+            verifier.forgive();
+            session.open();
+            return 'ok';
+        },
+        removePin: async () => (get().lock.mayChangePin && !get().lock.locked ? erase() : ('needsCurrent' as const)),
+        dropPending: session.dropPending,
+    };
+
+    return {
+        actions,
+        erase,
+        /** A new process starts locked. `settingsRead` runs alongside the Keystore's answer. */
+        async load(settingsRead: Promise<unknown>) {
+            const [hasPin] = await Promise.all([ask(ports.secrets.hasPin()), settingsRead]);
+            const { settings, storage } = get();
+            const assumed = hasPin ?? (settings.lock.pinSet || storage.unreadable.includes('lock'));
+            patch({ hasPin: assumed, locked: assumed, storeFailed: hasPin === null });
+            if (hasPin !== null && !storage.unreadable.includes('lock')) {
+                record(hasPin);
+            }
+            verifier.enforceWait();
+        },
+    };
+}

@@ -1,0 +1,83 @@
+import type { Core } from '../core';
+import type { Command } from '../events';
+import type { PromptResult } from '../ports';
+import type { LockState } from '../state';
+
+export const RELOCK_MS = 30_000;
+/** A command whose lock screen never came up must not run when the owner unlocks later. */
+const PENDING_MS = 10_000;
+
+/** When the app is locked, and the command that waits on the lock screen. */
+export function createSession({ get, set, deadlines, ports, report }: Core, run: (command: Command) => void) {
+    const relock = deadlines.alarm();
+    const pendingEnd = deadlines.alarm();
+
+    const patch = (fields: Partial<LockState>) => set({ lock: { ...get().lock, ...fields } });
+
+    function dropPending() {
+        pendingEnd.clear();
+        patch({ pending: null });
+    }
+
+    /** Android's credential screen stops the Activity, which does not count as leaving. */
+    function followApp() {
+        const { phone, lock } = get();
+        if (phone.app === 'visible' || lock.prompting) {
+            relock.clear();
+            pendingEnd.clear();
+            return;
+        }
+        dropPending();
+        if (phone.app === 'closed') {
+            relock.clear();
+            patch({ locked: lock.hasPin, mayChangePin: false });
+        } else if (lock.hasPin) {
+            relock.set(ports.clock.now() + RELOCK_MS, () => patch({ locked: get().lock.hasPin, mayChangePin: false }));
+        }
+    }
+
+    function open() {
+        const { pending } = get().lock;
+        patch({ locked: false, pending: null, storeFailed: false });
+        followApp();
+        if (pending) {
+            run(pending);
+        }
+    }
+
+    return {
+        patch,
+        open,
+        followApp,
+        dropPending,
+        hold(command: Command) {
+            patch({ pending: command });
+            if (get().phone.app !== 'visible') {
+                pendingEnd.set(ports.clock.now() + PENDING_MS, dropPending);
+                ports.phone.openApp();
+            }
+        },
+        /** Runs one of Android's prompts, with the guard lifted so that an optical reader can light the finger. */
+        async prompt(ask: () => Promise<PromptResult>, onOk: () => void): Promise<PromptResult | 'error'> {
+            if (get().lock.prompting || get().phone.app !== 'visible') {
+                return 'cancelled';
+            }
+            patch({ prompting: true });
+            try {
+                const result = await ask();
+                if (result === 'ok') {
+                    onOk();
+                }
+                return result;
+            } catch (error) {
+                report(error);
+                return 'error';
+            } finally {
+                patch({ prompting: false });
+                followApp();
+            }
+        },
+    };
+}
+
+export type Session = ReturnType<typeof createSession>;

@@ -1,0 +1,45 @@
+import type { Release } from '../../storage/documents';
+import type { Touch } from '../events';
+
+export const LONG_PRESS_MS = 2000;
+const TAP_MS = 500;
+const TAP_GAP_MS = 300;
+/** How far a finger may drift, and how far apart the two taps may land, in dp. */
+const DRIFT = 24;
+const TAP_SPREAD = 100;
+
+const distance = (a: Touch, b: Touch) => Math.hypot(a.x - b.x, a.y - b.y);
+
+/** `hold` starts the long press, which counts once `LONG_PRESS_MS` pass with no `letGo`. */
+export type Verdict = 'release' | 'hold' | 'letGo' | null;
+
+/** Reads the panic window's touches as the chosen release gesture. */
+export function createRecogniser() {
+    let down: Touch | null = null;
+    let lastTap: Touch | null = null;
+
+    function reset() {
+        down = lastTap = null;
+    }
+
+    function push(touch: Touch, gesture: Release): Verdict {
+        if (touch.phase === 'down') {
+            down = touch;
+            return gesture === 'longPress' ? 'hold' : null;
+        }
+        if (!down || touch.phase === 'cancel' || distance(down, touch) > DRIFT) {
+            reset();
+            return 'letGo';
+        }
+        if (touch.phase === 'move') {
+            return null;
+        }
+        const tapped = gesture === 'doubleTap' && !down.onClose && !touch.onClose && touch.t - down.t <= TAP_MS;
+        const second = lastTap !== null && down.t - lastTap.t <= TAP_GAP_MS && distance(lastTap, down) <= TAP_SPREAD;
+        down = null;
+        lastTap = tapped ? touch : null;
+        return tapped && second ? 'release' : 'letGo';
+    }
+
+    return { push, reset };
+}
