@@ -1,11 +1,7 @@
 import type { Rotation } from '../../src/engine/motion/sample';
+import type { Vector } from '../../src/engine/motion/vector';
 
-/** An acceleration in g, in device axes. */
-export interface Vector {
-    x: number;
-    y: number;
-    z: number;
-}
+export type { Vector };
 
 const RADIANS = Math.PI / 180;
 const SHAKE_HZ = 4.5;

@@ -1,4 +1,5 @@
 import type { SensorSample } from './sample';
+import { add, type Vector } from './vector';
 
 /** A longer silence is a gap. At 10 Hz it forgives one lost sample, however late the next one is. */
 export const MAX_GAP_MS = 280;
@@ -25,4 +26,18 @@ export function record(history: SensorSample[], sample: SensorSample, spanMs: nu
         history.shift();
     }
     return broken ? 'broken' : 'added';
+}
+
+/** Evenly spaced readings, interpolated between two or more samples in time order. */
+export function resample(samples: readonly SensorSample[], stepMs: number): Vector[] {
+    const even: Vector[] = [];
+    let t = samples[0]?.t ?? 0;
+    for (let index = 1; index < samples.length; index++) {
+        const from = samples[index - 1]!;
+        const to = samples[index]!;
+        for (; t <= to.t; t += stepMs) {
+            even.push(add(from, add(to, from, -1), (t - from.t) / (to.t - from.t)));
+        }
+    }
+    return even;
 }

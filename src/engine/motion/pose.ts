@@ -1,4 +1,5 @@
 import type { Rotation } from './sample';
+import type { Vector } from './vector';
 
 /** How the phone is held, in degrees and in screen axes. */
 export interface Pose {
@@ -16,8 +17,8 @@ const MIN_ROLL_LEVER = 0.5;
 /** How much further the screen's bottom edge must slope before a movement can be a turn. */
 const MIN_TURN_SLOPE_DEG = 8;
 
-/** The pose of a phone that feels gravity as (x, y, z) in device axes. */
-export function poseOf(x: number, y: number, z: number, rotation: Rotation): Pose {
+/** The pose of a phone that feels this gravity while its display is at this rotation. */
+export function poseOf({ x, y, z }: Vector, rotation: Rotation): Pose {
     const sign = rotation < 180 ? 1 : -1;
     const landscape = rotation % 180 !== 0;
     const left = sign * (landscape ? y : -x);
@@ -40,10 +41,12 @@ function slope({ pitch, roll }: Pose): number {
     return Math.abs(Math.asin(Math.cos(pitch / DEGREES) * Math.sin(roll / DEGREES))) * DEGREES;
 }
 
-/** Whether the phone was turned like a steering wheel: its edges have moved, but the glass leans as it did. */
-export function isTurned(pose: Pose, baseline: Pose): boolean {
-    return (
-        slope(pose) - slope(baseline) > MIN_TURN_SLOPE_DEG &&
-        Math.abs(incline(pose) - incline(baseline)) < Math.abs(pose.pitch - baseline.pitch) / 2
-    );
+/** Whether the glass leans much as it did, although the pitch has changed. A tilt changes both alike. */
+export function keepsIncline(pose: Pose, from: Pose): boolean {
+    return Math.abs(incline(pose) - incline(from)) < Math.abs(pose.pitch - from.pitch) / 2;
+}
+
+/** Whether the phone is going onto its side like a steering wheel, and not tipping over through flat. */
+export function startsTurn(pose: Pose, from: Pose): boolean {
+    return keepsIncline(pose, from) && slope(pose) - slope(from) > MIN_TURN_SLOPE_DEG && pose.pitch > -slope(pose);
 }

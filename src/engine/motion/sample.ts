@@ -1,8 +1,7 @@
+import type { Vector } from './vector';
+
 /** One accelerometer reading: g with gravity, in Android's device axes, at `t` milliseconds. */
-export interface SensorSample {
-    readonly x: number;
-    readonly y: number;
-    readonly z: number;
+export interface SensorSample extends Vector {
     readonly t: number;
 }
 

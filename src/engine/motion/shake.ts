@@ -1,5 +1,7 @@
 import { record } from './history';
 import type { SensorSample } from './sample';
+import { isBackAndForth } from './swing';
+import { dot, magnitude } from './vector';
 
 export type Sensitivity = 'low' | 'medium' | 'high';
 
@@ -23,20 +25,25 @@ export const SHAKE_COOLDOWN_MS = 2000;
 
 const WINDOW_MS = 800;
 const PEAKS = 3;
+/** A shorter dip below the threshold is a notch in one peak. */
+const PEAK_GAP_MS = 50;
 
-const dot = (a: SensorSample, b: SensorSample) => a.x * b.x + a.y * b.y + a.z * b.z;
-const magnitude = (sample: SensorSample) => Math.sqrt(dot(sample, sample));
-
+/** A peak ends when the force dips or turns round: an oval shake never dips. */
 function countPeaks(history: SensorSample[], threshold: number): number {
     let peaks = 0;
-    let peak: SensorSample | null = null;
+    let start: SensorSample | null = null;
+    let lastAbove = 0;
+    let dipped = false;
     for (const sample of history) {
-        if (magnitude(sample) <= threshold) {
-            peak = null;
-        } else if (!peak || dot(sample, peak) < 0) {
-            peak = sample;
-            peaks++;
+        const above = magnitude(sample) > threshold;
+        if (above) {
+            if (!start || dot(sample, start) < 0 || (dipped && sample.t - lastAbove >= PEAK_GAP_MS)) {
+                start = sample;
+                peaks++;
+            }
+            lastAbove = sample.t;
         }
+        dipped = !above;
     }
     return Math.min(peaks, PEAKS);
 }
@@ -44,28 +51,34 @@ function countPeaks(history: SensorSample[], threshold: number): number {
 export function createShakeDetector(): ShakeDetector {
     const history: SensorSample[] = [];
     let threshold = Infinity;
-    let firedAt = -Infinity;
+    let lastTime = 0;
+    // Counted down rather than kept as a deadline, so that a clock set back cannot lengthen it.
+    let cooldownMs = 0;
+
+    const isAbove = (sample: SensorSample) => magnitude(sample) > threshold;
 
     return {
         push(sample, sensitivity) {
             threshold = SHAKE_THRESHOLD_G[sensitivity];
-            if (record(history, sample, WINDOW_MS) !== 'added' || Math.abs(sample.t - firedAt) < SHAKE_COOLDOWN_MS) {
-                return false;
+            if (Number.isFinite(sample.t)) {
+                cooldownMs -= Math.max(0, sample.t - lastTime);
+                lastTime = sample.t;
             }
-            const force = magnitude(sample);
             const shaken =
-                force > threshold &&
+                record(history, sample, WINDOW_MS) === 'added' &&
+                cooldownMs <= 0 &&
+                isAbove(sample) &&
                 countPeaks(history, threshold) === PEAKS &&
-                history.some(other => dot(other, sample) / force < -1);
+                isBackAndForth(history.slice(history.findIndex(isAbove)));
             if (shaken) {
-                firedAt = sample.t;
+                cooldownMs = SHAKE_COOLDOWN_MS;
             }
             return shaken;
         },
         reading: () => ({ force: Math.max(0, ...history.map(magnitude)), peaks: countPeaks(history, threshold) }),
         reset() {
             history.length = 0;
-            firedAt = -Infinity;
+            cooldownMs = 0;
         },
     };
 }

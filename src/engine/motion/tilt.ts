@@ -1,6 +1,7 @@
 import { record } from './history';
-import { isTurned, poseOf, type Pose } from './pose';
+import { keepsIncline, poseOf, startsTurn, type Pose } from './pose';
 import type { Rotation, SensorSample } from './sample';
+import { mean, type Vector } from './vector';
 
 export type { Pose };
 
@@ -36,6 +37,8 @@ export const RELEASE_GAP_DEG = 10;
 
 const DECISION_MS = 100;
 const RESTING_MS = 1000;
+/** Ten samples at 10 Hz, with jitter. */
+const MIN_RESTING_MS = 850;
 /** About one footstep, and five samples at 10 Hz. */
 const SMOOTHING_MS = 450;
 /** How long a turned phone waits for Android to report the new display rotation. */
@@ -68,8 +71,14 @@ function lastStep(history: SensorSample[], now: number): SensorSample[] {
     return history.slice(count % 2 === 1 ? -count : count < history.length ? -count - 1 : 1);
 }
 
-function median(samples: SensorSample[], axis: 'x' | 'y' | 'z'): number {
-    return samples.map(sample => sample[axis]).sort((a, b) => a - b)[(samples.length - 1) / 2]!;
+function middle<T>(items: T[]): T {
+    return items[(items.length - 1) / 2]!;
+}
+
+/** Unlike a mean, a median ignores heel strikes and settles exactly. */
+function median(samples: SensorSample[]): Vector {
+    const along = (axis: keyof Vector) => middle(samples.map(sample => sample[axis]).sort((a, b) => a - b));
+    return { x: along('x'), y: along('y'), z: along('z') };
 }
 
 export function createTiltDetector(): TiltDetector {
@@ -77,8 +86,9 @@ export function createTiltDetector(): TiltDetector {
     let rotation: Rotation = 0;
     let lastRule: TiltRule | null = null;
     let reading: TiltReading | null = null;
-    let triggered = false;
+    let triggerPose: Pose | null = null;
     let decisionDue = 0;
+    let unbrokenSince = 0;
     let restartedAt = 0;
     let heldSince: number | null = null;
     let turnedSince: number | null = null;
@@ -92,19 +102,29 @@ export function createTiltDetector(): TiltDetector {
         }
     }
 
-    function decide({ x, y, z, t }: SensorSample, rule: TiltRule) {
-        const step = lastStep(history, t);
-        const pose = poseOf(median(step, 'x'), median(step, 'y'), median(step, 'z'), rotation);
-        const smoothedIn = inZone(pose, rule, triggered);
-        const newestIn = inZone(poseOf(x, y, z, rotation), rule, triggered);
+    /** Until Android reports the new rotation, a turn to landscape reads as a tilt. */
+    function awaitsRotation(pose: Pose, from: Pose, now: number): boolean {
+        const turned = turnedSince === null ? startsTurn(pose, from) : keepsIncline(pose, from);
+        turnedSince = turned ? (turnedSince ?? now) : null;
+        return turnedSince !== null && now - turnedSince < TURN_GRACE_MS;
+    }
 
+    function decide(newest: SensorSample, rule: TiltRule) {
+        const { t } = newest;
+        const triggered = triggerPose !== null;
+        const step = lastStep(history, t);
+        const pose = poseOf(median(step), rotation);
+        const smoothedIn = inZone(pose, rule, triggered);
+        const newestIn = inZone(poseOf(newest, rotation), rule, triggered);
+
+        // The median is half a step old, so the hold counts from then. Ending it, either way, takes both opinions.
         if (smoothedIn) {
-            heldSince ??= Math.max(restartedAt, step[(step.length - 1) / 2]!.t);
+            heldSince ??= Math.max(restartedAt, middle(step).t);
         } else if (!newestIn) {
             heldSince = null;
+            turnedSince = null;
         }
-        turnedSince = !triggered && heldSince !== null && isTurned(pose, rule.baseline) ? (turnedSince ?? t) : null;
-        if (turnedSince !== null && t - turnedSince < TURN_GRACE_MS) {
+        if (heldSince !== null && awaitsRotation(pose, triggerPose ?? rule.baseline, t)) {
             heldSince = t;
         }
 
@@ -117,9 +137,9 @@ export function createTiltDetector(): TiltDetector {
         if (hold < 1 || !smoothedIn || !newestIn) {
             return null;
         }
-        triggered = !triggered;
+        triggerPose = triggered ? null : pose;
         restartHold(t);
-        return triggered ? 'trigger' : 'release';
+        return triggered ? 'release' : 'trigger';
     }
 
     return {
@@ -130,16 +150,17 @@ export function createTiltDetector(): TiltDetector {
                 lastRule = rule;
                 restartHold(sample.t);
             }
+            if (outcome === 'broken') {
+                unbrokenSince = sample.t;
+                decisionDue = sample.t + DECISION_MS;
+            }
             if (!rule) {
                 reading = null;
             }
-            if (outcome === 'broken' || !rule) {
-                decisionDue = sample.t + DECISION_MS;
+            if (!rule || outcome !== 'added') {
                 return null;
             }
-            if (outcome === 'repeated') {
-                return null;
-            }
+            // Decide on the sample nearest the due time, so that a slightly early one at 10 Hz is not skipped.
             const interval = sample.t - history[history.length - 2]!.t;
             if (sample.t + interval / 2 < decisionDue) {
                 return null;
@@ -149,20 +170,16 @@ export function createTiltDetector(): TiltDetector {
         },
         reading: () => reading,
         restingPose() {
-            const span = (history[history.length - 1]?.t ?? 0) - (history[0]?.t ?? 0);
-            if (span < RESTING_MS - 1.5 * DECISION_MS) {
-                return null;
-            }
-            const sum = (axis: 'x' | 'y' | 'z') => history.reduce((total, sample) => total + sample[axis], 0);
-            return poseOf(sum('x'), sum('y'), sum('z'), rotation);
+            const newest = history[history.length - 1];
+            return newest && newest.t - unbrokenSince >= MIN_RESTING_MS ? poseOf(mean(history), rotation) : null;
         },
         release() {
-            triggered = false;
+            triggerPose = null;
             restartHold(history[history.length - 1]?.t ?? 0);
         },
         reset() {
             history.length = 0;
-            triggered = false;
+            triggerPose = null;
             reading = null;
         },
     };

@@ -1,0 +1,25 @@
+/** An acceleration in g, in device axes. */
+export interface Vector {
+    readonly x: number;
+    readonly y: number;
+    readonly z: number;
+}
+
+export const ZERO: Vector = { x: 0, y: 0, z: 0 };
+
+export function dot(a: Vector, b: Vector): number {
+    return a.x * b.x + a.y * b.y + a.z * b.z;
+}
+
+export function magnitude(vector: Vector): number {
+    return Math.sqrt(dot(vector, vector));
+}
+
+/** `a` plus `b` times `factor`. */
+export function add(a: Vector, b: Vector, factor = 1): Vector {
+    return { x: a.x + b.x * factor, y: a.y + b.y * factor, z: a.z + b.z * factor };
+}
+
+export function mean(vectors: readonly Vector[]): Vector {
+    return vectors.reduce((sum, vector) => add(sum, vector, 1 / vectors.length), ZERO);
+}
