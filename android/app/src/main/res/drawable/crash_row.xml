@@ -1,0 +1,3 @@
+<ripple xmlns:android="http://schemas.android.com/apk/res/android" android:color="#40808080">
+    <item android:id="@android:id/mask" android:drawable="@android:color/white" />
+</ripple>

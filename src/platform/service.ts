@@ -1,0 +1,113 @@
+import notifee, { EventType, type Event } from '@notifee/react-native';
+import { COMMANDS } from '../engine/events';
+import type { Clock, GuardService, ServiceNotice } from '../engine/ports';
+import { contained } from './report';
+import { serviceNotification } from './serviceNotification';
+import NativeService from './specs/NativeService';
+
+/** Android counts a window as visible a few frames after it is drawn. */
+const RETRY_MS = 300;
+const CONFIRM_MS = 5000;
+/** Notifee's stop names no particular start, so it would also end one that followed at once. */
+const REST_MS = 500;
+
+export function createGuardService(clock: Clock): GuardService {
+    /** Set from the start of a run until its stop. */
+    let shown: ServiceNotice | null = null;
+    let stoppedAt = -Infinity;
+    let onRunner = () => {};
+    let lastTurn: Promise<unknown> = Promise.resolve();
+    const runners: (() => void)[] = [];
+
+    const wait = (ms: number) => new Promise<void>(resolve => clock.delay(ms, resolve));
+    const display = async (notice: ServiceNotice) => notifee.displayNotification(serviceNotification(notice));
+
+    // Ending any runner takes down whichever service runs by then, so they all last exactly as long as the run.
+    notifee.registerForegroundService(async () => {
+        if (shown) {
+            onRunner();
+            await new Promise<void>(end => runners.push(end));
+        }
+    });
+
+    function ask(notice: ServiceNotice) {
+        const again = () => display(notice);
+        return display(notice)
+            .catch(() => wait(RETRY_MS).then(again))
+            .catch(() => NativeService.openFoothold().then(again));
+    }
+
+    /** A displayed notification means only that the start was asked for. The runner being called is the proof. */
+    async function start(notice: ServiceNotice) {
+        const rest = stoppedAt + REST_MS - clock.now();
+        if (rest > 0) {
+            await wait(rest);
+        }
+        shown = notice;
+        try {
+            await ask(notice);
+            if (runners.length === 0) {
+                await nextRunner();
+            }
+        } catch (error) {
+            await stop();
+            throw error;
+        }
+    }
+
+    function nextRunner() {
+        return new Promise<void>((resolve, reject) => {
+            const cancel = clock.delay(CONFIRM_MS, () => reject(new Error('The foreground service did not start')));
+            onRunner = () => {
+                cancel();
+                resolve();
+            };
+        });
+    }
+
+    async function run(notice: ServiceNotice) {
+        if (shown && (await NativeService.isRunning())) {
+            shown = notice;
+            await display(notice);
+            return;
+        }
+        // Notifee does not notice Android stopping its service, and would crash the next start unless reset.
+        await stop();
+        await start(notice);
+    }
+
+    async function stop() {
+        if (shown) {
+            shown = null;
+            runners.splice(0).forEach(end => end());
+            await notifee.stopForegroundService();
+            stoppedAt = clock.now();
+        }
+    }
+
+    /** The engine never overlaps its own calls, but a swipe can come at any moment. */
+    function inTurn(step: () => Promise<void>): Promise<void> {
+        const turn = lastTurn.then(step, step);
+        lastTurn = turn;
+        return turn;
+    }
+
+    return {
+        run: notice => inTurn(() => run(notice)),
+        stop: () => inTurn(stop),
+        onAction(handle) {
+            async function onEvent({ type, detail }: Event) {
+                const command = COMMANDS.find(known => known === detail.pressAction?.id);
+                if (type === EventType.ACTION_PRESS && command) {
+                    await handle(command);
+                } else if (type === EventType.DISMISSED) {
+                    // From Android 14 it can be swiped away. That is not Off, and Off must stay within reach.
+                    await inTurn(async () => (shown ? run(shown) : undefined));
+                }
+            }
+            const listener = (event: Event) => contained(() => onEvent(event));
+            notifee.onForegroundEvent(listener);
+            notifee.onBackgroundEvent(listener);
+        },
+    };
+}
