@@ -91,7 +91,11 @@ export function createPhone<App>(main: (ports: Ports) => App, options: PhoneOpti
         /** Lets time pass, with every timer and sensor sample on the way. */
         advance: (ms: number) => timeline.advance(ms),
         /** As `advance`, but the sensor has a gap, so that hours cost no more than seconds. */
-        skip: (ms: number) => timeline.skip(ms),
+        async skip(ms: number) {
+            await timeline.skip(ms);
+            // Whatever shows the time looks again.
+            device.set({});
+        },
     });
 }
 

@@ -32,8 +32,12 @@ export function launch(device: Device, packageName: string) {
 }
 
 export function openPage(device: Device, page: SettingsPage | null) {
-    const { front, pageOpener } = device.state;
-    device.set({ page, pageOpener: front === PACKAGES.settings ? pageOpener : front });
+    const { state } = device;
+    device.set(
+        state.front === PACKAGES.settings
+            ? { page, pagesBehind: [state.page, ...state.pagesBehind] }
+            : { page, pagesBehind: [], pageOpener: state.front },
+    );
     launch(device, PACKAGES.settings);
 }
 
@@ -46,13 +50,15 @@ export function navigationActions(device: Device) {
         openSettings: (page: SettingsPage | null = null) => openPage(device, page),
         /** Android's Back, once the app in front has declined it. */
         back() {
-            const { prompt, shadeOpen, keyboardOpen, keyguard, front, pageOpener } = device.state;
+            const { prompt, shadeOpen, keyboardOpen, keyguard, front, pagesBehind, pageOpener } = device.state;
             if (shadeOpen) {
                 device.set({ shadeOpen: false });
             } else if (prompt) {
                 device.answer('cancel');
             } else if (keyboardOpen) {
                 device.set({ keyboardOpen: false });
+            } else if (!keyguard && front === PACKAGES.settings && pagesBehind.length > 0) {
+                device.set({ page: pagesBehind[0], pagesBehind: pagesBehind.slice(1) });
             } else if (!keyguard) {
                 launch(device, front === PACKAGES.settings ? pageOpener : PACKAGES.launcher);
                 // From Android 12, Back moves a launcher Activity to the background instead of finishing it.

@@ -118,8 +118,9 @@ export interface BootState {
     awaitingUnlock: boolean;
     call: 'ringing' | 'active' | null;
     front: string;
-    /** The Settings page that is open, and the app that Back returns to from it. */
+    /** The Settings page that is open (null is its first), then the pages and the app that Back returns to. */
     page: SettingsPage | null;
+    pagesBehind: readonly (SettingsPage | null)[];
     pageOpener: string;
     /** Latest first. */
     recents: readonly string[];
@@ -148,6 +149,9 @@ export interface PhoneState extends PhoneData, BootState, ProcessState {
 }
 
 export const READING_PITCH = 40;
+
+/** A small, a usual and a large phone: height by width, in dp. */
+export const SCREEN_HEIGHTS: Record<number, number> = { 320: 640, 360: 780, 412: 892 };
 
 export const FACTORY_DATA: PhoneData = {
     android: 16,
@@ -198,6 +202,7 @@ export const FRESH_BOOT: BootState = {
     call: null,
     front: PACKAGES.launcher,
     page: null,
+    pagesBehind: [],
     pageOpener: PACKAGES.launcher,
     recents: [],
     recentsOpen: false,

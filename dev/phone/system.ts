@@ -25,13 +25,13 @@ export function systemActions(device: Device) {
         },
         answerPrompt: (answer: Answer) => device.answer(answer),
 
-        /** False when Android refuses it as a restricted setting. */
-        grant(permission: Permission): boolean {
+        /** False when Android refuses it as a restricted setting. `force` goes round that, as adb does. */
+        grant(permission: Permission, { force = false } = {}): boolean {
             const { granted, restricted, android } = device.state;
             if (granted.includes(permission)) {
                 return true;
             }
-            if (restricted && android === 16 && permission !== 'post') {
+            if (restricted && !force && android === 16 && permission !== 'post') {
                 return false;
             }
             device.set({ granted: [...granted, permission] });
@@ -74,6 +74,11 @@ export function systemActions(device: Device) {
             device.kill();
             device.set({ replacements: [] });
             broadcastStart();
+        },
+        /** App info's Clear storage. */
+        clearAppStorage() {
+            device.kill();
+            device.set({ stored: {}, pinDigest: null, keys: [], replacements: [], widget: null });
         },
         /** Sets the date forward or back. Time since boot does not move. */
         shiftClock(ms: number) {

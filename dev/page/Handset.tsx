@@ -1,0 +1,61 @@
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { READING_PITCH } from '../phone';
+import { displaySize } from '../phone/rules';
+import { Screen } from '../screen/Screen';
+import { phone, usePhone, usePhoneFields } from '../simulator';
+
+const BEZEL = 10;
+/** The picture tips less than the phone does, so that the screen stays usable at every angle. */
+const TIP_SHARE = 0.6;
+
+const screen = <Screen />;
+
+/** The phone's body: scaled to fit the window, and tipped as it is held. */
+export function Handset() {
+    const display = usePhone(displaySize);
+    const { pitch, roll, moving, screenOn, haptics } = usePhoneFields('pitch', 'roll', 'moving', 'screenOn', 'haptics');
+    const stage = useRef<HTMLDivElement>(null);
+    const body = useRef<HTMLDivElement>(null);
+    const [room, setRoom] = useState({ width: 0, height: 0 });
+
+    useLayoutEffect(() => {
+        const element = stage.current!;
+        const measure = () => setRoom({ width: element.clientWidth, height: element.clientHeight });
+        const observer = new ResizeObserver(measure);
+        observer.observe(element);
+        measure();
+        return () => observer.disconnect();
+    }, []);
+
+    useEffect(() => {
+        if (haptics > 0) {
+            body.current?.animate({ outlineColor: ['#66a3ff', 'transparent'], outlineOffset: ['0', '8px'] }, 350);
+        }
+    }, [haptics]);
+
+    const width = display.width + 2 * BEZEL;
+    const height = display.height + 2 * BEZEL;
+    const tipped = pitch !== READING_PITCH || roll !== 0;
+    const style = {
+        padding: BEZEL,
+        left: Math.round((room.width - width) / 2),
+        top: Math.round((room.height - height) / 2),
+        scale: Math.min(1, room.width / width, room.height / height),
+        transform: tipped
+            ? `rotateX(${(READING_PITCH - pitch) * TIP_SHARE}deg) rotateY(${roll * TIP_SHARE}deg)`
+            : undefined,
+    };
+    return (
+        <div className="stage" ref={stage}>
+            <div className="handset" ref={body} data-moving={moving} style={style}>
+                {screen}
+                <button
+                    className="power"
+                    aria-label="Power button"
+                    title="Power button"
+                    onClick={screenOn ? phone.screenOff : phone.screenOn}
+                />
+            </div>
+        </div>
+    );
+}

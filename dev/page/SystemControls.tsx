@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { type Permission, PERMISSIONS } from '../phone';
+import { factoryReset, phone, usePhoneFields } from '../simulator';
+import { Action, Group, Switch } from '../ui/controls';
+import { Download, Power, Trash, X } from '../ui/icons';
+import { PhoneSwitch } from './settings';
+
+const PERMISSION_NAMES: Record<Permission, string> = {
+    overlay: 'Display over other apps',
+    post: 'Post notifications',
+    listener: 'Notification access',
+    fullCover: 'Accessibility service',
+};
+
+export function SystemControls() {
+    const { granted, pid, hasScreenLock, hasFingerprint } = usePhoneFields(
+        'granted',
+        'pid',
+        'hasScreenLock',
+        'hasFingerprint',
+    );
+    const [resetting, setResetting] = useState(false);
+    return (
+        <>
+            <Group title="Process">
+                <div className="actions">
+                    <Action icon={X} label="Kill Sidelong" disabled={pid === null} onPress={phone.kill} />
+                    <Action icon={Download} label="Update Sidelong" onPress={phone.update} />
+                    <Action icon={Power} label="Reboot" onPress={phone.reboot} />
+                    <Action
+                        icon={Trash}
+                        label="Factory reset"
+                        disabled={resetting}
+                        onPress={() => setResetting(true)}
+                    />
+                </div>
+                {resetting && (
+                    <div className="actions danger">
+                        <Action label="Keep everything" onPress={() => setResetting(false)} />
+                        <Action label="Erase everything" onPress={factoryReset} />
+                    </div>
+                )}
+            </Group>
+            <Group title="Sidelong’s permissions">
+                {PERMISSIONS.map(permission => (
+                    <Switch
+                        key={permission}
+                        label={PERMISSION_NAMES[permission]}
+                        on={granted.includes(permission)}
+                        onChange={on => (on ? phone.grant(permission, { force: true }) : phone.revoke(permission))}
+                    />
+                ))}
+                <PhoneSwitch
+                    name="restricted"
+                    label="Restricted settings"
+                    hint="Android 16 refuses a sideloaded app special access"
+                />
+            </Group>
+            <Group title="Security">
+                <Switch
+                    label="Screen lock"
+                    on={hasScreenLock}
+                    onChange={on => phone.setSecurity({ hasScreenLock: on })}
+                />
+                <Switch
+                    label="Fingerprint enrolled"
+                    on={hasFingerprint}
+                    onChange={on => phone.setSecurity({ hasFingerprint: on })}
+                />
+                <PhoneSwitch name="bankHidesOverlays" label="Bank hides overlays" />
+            </Group>
+        </>
+    );
+}

@@ -1,0 +1,39 @@
+import { type SyntheticEvent, useEffect, useRef } from 'react';
+import type { Activity } from '../activity/contract';
+import { PACKAGES } from '../phone';
+import { boot, phone, useFrame, usePhoneFields } from '../simulator';
+import { useBack } from './back';
+import { watchTextFields } from './textFields';
+
+function onLoad({ currentTarget: { contentWindow } }: SyntheticEvent<HTMLIFrameElement>) {
+    if (contentWindow) {
+        watchTextFields(contentWindow.document);
+        boot(contentWindow.sidelong);
+    }
+}
+
+/** The frame holds Sidelong's code for good. The app is mounted in it only while it has an Activity. */
+export function SidelongWindow() {
+    const { pid, activity, fontScale, veiled } = usePhoneFields('pid', 'activity', 'fontScale', 'veiled');
+    const app = useFrame(frame => frame.app);
+    const open = useRef<Activity>(null);
+
+    // As on Android, a change of font size makes a new Activity.
+    useEffect(() => {
+        if (app && pid !== null && activity !== null && phone.running) {
+            open.current = app.openActivity(phone.app, {
+                fontScale,
+                onBarStyle: barStyle => useFrame.setState({ barStyle }),
+            });
+            return open.current.close;
+        }
+    }, [app, pid, activity, fontScale]);
+    useBack(PACKAGES.sidelong, () => open.current?.pressBack() ?? false);
+
+    return (
+        <>
+            <iframe name="sidelong" title="Sidelong" src="./app.html" onLoad={onLoad} />
+            {veiled && <div className="layer veil" data-testid="veil" />}
+        </>
+    );
+}

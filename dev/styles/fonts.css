@@ -1,0 +1,19 @@
+/* Android finds a bundled font by its file name, so each weight is a family of its own. */
+@font-face {
+    font-family: Inter-Regular;
+    src: url('../../src/assets/fonts/Inter-Regular.ttf');
+}
+@font-face {
+    font-family: Inter-SemiBold;
+    src: url('../../src/assets/fonts/Inter-SemiBold.ttf');
+}
+@font-face {
+    font-family: Inter-Bold;
+    src: url('../../src/assets/fonts/Inter-Bold.ttf');
+}
+
+html {
+    font-synthesis: none;
+    -webkit-font-smoothing: antialiased;
+    text-rendering: geometricPrecision;
+}

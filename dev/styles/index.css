@@ -1,0 +1,9 @@
+@import './fonts.css';
+@import './base.css';
+@import './controls.css';
+@import './page.css';
+@import './screen.css';
+@import './tasks.css';
+@import './system.css';
+@import './windows.css';
+@import './apps.css';

@@ -1,0 +1,238 @@
+/* The display: its bars, the launcher and the keyboard. */
+.screen {
+    position: relative;
+    overflow: clip;
+    border-radius: 28px;
+    background: var(--wallpaper);
+    container-type: size;
+    user-select: none;
+
+    * {
+        scrollbar-width: none;
+    }
+}
+
+.layer {
+    position: absolute;
+    inset: 0;
+    isolation: isolate;
+}
+
+.empty {
+    width: 100%;
+    margin: auto;
+    padding: 32px;
+    color: var(--quiet);
+    text-align: center;
+}
+
+.blackout {
+    display: grid;
+    place-content: center;
+    justify-items: center;
+    gap: 16px;
+    padding: 32px;
+    background: #000;
+    color: #8a919c;
+    text-align: center;
+}
+
+.status-bar,
+.nav-bar {
+    position: absolute;
+    width: 100%;
+
+    &[data-ink='light-content'] {
+        color: #eef0f3;
+    }
+
+    &[data-ink='dark-content'] {
+        color: #1b1e23;
+    }
+}
+
+.status-bar {
+    display: grid;
+    grid-template-columns: 1fr auto 1fr;
+    align-items: center;
+    height: var(--top);
+    padding: 2px 20px 0;
+    font: 12.5px var(--strong);
+    outline-offset: -3px;
+    touch-action: none;
+
+    span {
+        display: flex;
+        align-items: center;
+        gap: 5px;
+    }
+
+    span:last-child {
+        justify-content: end;
+    }
+
+    > svg {
+        opacity: 0.4;
+        transition: 0.15s;
+    }
+
+    &:hover > svg {
+        opacity: 1;
+    }
+
+    &[aria-expanded='true'] > svg {
+        rotate: 180deg;
+    }
+}
+
+.nav-bar {
+    bottom: 0;
+    display: flex;
+    justify-content: center;
+    gap: 20px;
+    height: var(--bottom);
+
+    button {
+        display: grid;
+        place-items: center;
+        width: 72px;
+        margin: 3px 0;
+        border-radius: 20px;
+    }
+
+    button:enabled:hover {
+        background: #8884;
+    }
+}
+
+.apps {
+    display: flex;
+    flex-direction: column;
+}
+
+.desktop {
+    position: relative;
+    flex: 1;
+}
+
+.desktop:has(+ .keyboard) {
+    --bottom: 0px;
+}
+
+.big-clock {
+    display: grid;
+
+    .time {
+        font-size: 60px;
+        letter-spacing: -0.04em;
+        line-height: 1.1;
+    }
+
+    .date {
+        font-size: 15px;
+    }
+}
+
+.launcher {
+    display: grid;
+    grid-template-rows: auto 1fr auto auto;
+    gap: 18px;
+    padding: calc(var(--top) + 36px) 14px calc(var(--bottom) + 6px);
+
+    .big-clock,
+    .tile {
+        margin-inline: 12px;
+    }
+
+    .tile {
+        width: 180px;
+        height: 68px;
+        box-shadow: 0 2px 10px #0002;
+    }
+}
+
+.app-grid {
+    display: grid;
+    grid-template-columns: repeat(4, 1fr);
+    gap: 16px 0;
+    padding: 0 6px;
+
+    button {
+        display: grid;
+        justify-items: center;
+        gap: 5px;
+        border-radius: 12px;
+        font-size: 12px;
+    }
+
+    &.dock {
+        align-self: end;
+        padding-block: 14px 10px;
+        border-radius: 28px;
+        background: color-mix(in srgb, var(--os-card) 50%, transparent);
+    }
+}
+
+.keyboard {
+    display: grid;
+    gap: 6px;
+    padding: 8px 4px calc(var(--bottom) + 2px);
+    background: var(--os-sheet);
+
+    div {
+        display: flex;
+        justify-content: center;
+        gap: 4px;
+    }
+
+    button {
+        display: grid;
+        flex: 0 1 9.2%;
+        place-items: center;
+        height: 40px;
+        border-radius: 8px;
+        background: var(--os-card);
+        font-size: 17px;
+    }
+
+    [aria-label] {
+        flex: 1 1 13%;
+        background: var(--os-tint);
+    }
+
+    [aria-label='Space'] {
+        flex-basis: 52%;
+        background: var(--os-card);
+    }
+
+    [aria-pressed='true'] {
+        background: var(--brand);
+        color: var(--on-brand);
+    }
+}
+
+@container (orientation: landscape) {
+    .launcher {
+        grid-auto-flow: column;
+        grid-template: 1fr auto / 1fr 340px;
+        gap: 4px;
+        padding-block: var(--top) var(--bottom);
+    }
+
+    .app-grid {
+        gap: 4px 0;
+    }
+
+    .app-grid :is(img, svg) {
+        max-height: 13cqh;
+    }
+
+    .keyboard {
+        gap: 4px;
+        padding-top: 4px;
+    }
+
+    .keyboard button {
+        height: 26px;
+    }
+}

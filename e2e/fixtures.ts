@@ -1,0 +1,28 @@
+import { test as base, expect } from '@playwright/test';
+import { type Simulator, simulatorOn } from './support/simulator';
+
+export { expect };
+export type { Setup, Simulator } from './support/simulator';
+
+/** Every test fails on console noise, a request to another host or a breach of the ports' contracts. */
+export const test = base.extend<{ sim: Simulator }>({
+    sim: async ({ page, baseURL }, provide) => {
+        const noise: string[] = [];
+        page.on('pageerror', error => noise.push(`uncaught: ${error.stack}`));
+        page.on('console', message => {
+            // React's development build greets every page with this.
+            if (!message.text().includes('Download the React DevTools')) {
+                noise.push(`console.${message.type()}: ${message.text()}`);
+            }
+        });
+        page.on('request', request => {
+            const { protocol, origin } = new URL(request.url());
+            if (protocol !== 'data:' && origin !== baseURL) {
+                noise.push(`request: ${request.url()}`);
+            }
+        });
+        await provide(simulatorOn(page));
+        const misuse = await page.evaluate(() => window.phone?.state.misuse ?? []);
+        expect([...noise, ...misuse]).toEqual([]);
+    },
+});
