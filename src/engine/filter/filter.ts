@@ -4,7 +4,7 @@ import type { Core } from '../core';
 import type { NotificationFacts } from '../events';
 import { createReplacements } from './replacements';
 import { filterStatus } from './select';
-import { createTally } from './tally';
+import { createTally, ECHO_MS } from './tally';
 
 const mustPass = (facts: NotificationFacts) =>
     isAlwaysAllowed(facts.app) ||
@@ -25,6 +25,7 @@ export function createFilter(core: Core) {
     const { get, keeper, ports, report } = core;
     const replacements = createReplacements(core);
     const judge = createTally();
+    let lastSpared: { groupKey: string; at: number } | null = null;
 
     function count(more: number) {
         const today = localDate(ports.clock.wall());
@@ -37,6 +38,16 @@ export function createFilter(core: Core) {
     function setAllowed({ packageName, label }: { packageName: string; label: string }, allowed: boolean) {
         const rule = { label, allowed, updatedAt: new Date(ports.clock.wall()).toISOString() };
         keeper.save('notificationRules', ({ rules }) => ({ rules: { ...rules, [packageName]: rule } }));
+    }
+
+    /** Cancelling a summary takes its children with it, so one that comes with a call or an alarm is spared too. */
+    function spares(facts: NotificationFacts): boolean {
+        const now = ports.clock.now();
+        if (mustPass(facts)) {
+            lastSpared = facts.clearable ? { groupKey: facts.groupKey, at: now } : lastSpared;
+            return true;
+        }
+        return facts.summary && lastSpared?.groupKey === facts.groupKey && now - lastSpared.at < ECHO_MS;
     }
 
     async function hide(facts: NotificationFacts) {
@@ -74,7 +85,7 @@ export function createFilter(core: Core) {
         onPosted(facts: NotificationFacts) {
             const state = get();
             const allowed = state.settings.notificationRules.rules[facts.app.packageName]?.allowed;
-            if (filterStatus(state) === 'on' && !allowed && !mustPass(facts)) {
+            if (filterStatus(state) === 'on' && !allowed && !spares(facts)) {
                 hide(facts).catch(report);
             }
         },

@@ -1,7 +1,7 @@
 import type { NotificationFacts } from '../events';
 
 /** Posts of one key, or of one group, this close together are a single piece of news. */
-const ECHO_MS = 3000;
+export const ECHO_MS = 3000;
 const REMEMBERED = 500;
 
 /** Sets a key as the newest, and forgets the oldest when there are too many. */

@@ -67,8 +67,13 @@ export function createGuard({ get, set, keeper, deadlines, ports }: Core) {
                 pauseEnd.set(pausedUntil, resume);
             }
         },
+        /** A guard that ran on the shortcut's layer stays on, in the new mode. */
         setMode(mode: Mode) {
-            keeper.save('guard', { mode, layer: null });
+            keeper.save('guard', ({ guardEnabled, layer }) => ({
+                guardEnabled: guardEnabled || layer !== null,
+                mode,
+                layer: null,
+            }));
         },
         /** What was stored as on is restored simply by being wanted, unless it cannot or must not be. */
         checkRestore() {

@@ -30,6 +30,11 @@ export function createLock(core: Core, session: Session) {
         }
     }
 
+    function admit() {
+        verifier.forgive();
+        session.open();
+    }
+
     async function authenticate(title: string, onOk: () => void): Promise<PromptOutcome> {
         const { method } = get().settings.lock;
         if (method === 'none') {
@@ -85,7 +90,7 @@ export function createLock(core: Core, session: Session) {
             }
             return result;
         },
-        unlockQuickly: () => authenticate(PROMPT_TITLES.unlock, session.open),
+        unlockQuickly: () => authenticate(PROMPT_TITLES.unlock, admit),
         /** The current PIN allows one `setPin` or `removePin`. */
         async confirmPin(pin: string): Promise<PinCheck> {
             const result = await verifier.check(pin);
@@ -109,8 +114,7 @@ export function createLock(core: Core, session: Session) {
                 return 'error';
             }
             record(true);
-            verifier.forgive();
-            session.open();
+            admit();
             return 'ok';
         },
         removePin: async () => (get().lock.mayChangePin && !get().lock.locked ? erase() : ('needsCurrent' as const)),

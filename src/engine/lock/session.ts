@@ -11,6 +11,8 @@ const PENDING_MS = 10_000;
 export function createSession({ get, set, deadlines, ports, report }: Core, run: (command: Command) => void) {
     const relock = deadlines.alarm();
     const pendingEnd = deadlines.alarm();
+    /** The lock screen has shown the pending command, so leaving now cancels it. */
+    let pendingSeen = false;
 
     const patch = (fields: Partial<LockState>) => set({ lock: { ...get().lock, ...fields } });
 
@@ -25,13 +27,16 @@ export function createSession({ get, set, deadlines, ports, report }: Core, run:
         if (phone.app === 'visible' || lock.prompting) {
             relock.clear();
             pendingEnd.clear();
+            pendingSeen = true;
             return;
         }
-        dropPending();
+        if (pendingSeen) {
+            dropPending();
+        }
         if (phone.app === 'closed') {
             relock.clear();
             patch({ locked: lock.hasPin, mayChangePin: false });
-        } else if (lock.hasPin) {
+        } else if (lock.hasPin && (!lock.locked || lock.mayChangePin)) {
             relock.set(ports.clock.now() + RELOCK_MS, () => patch({ locked: get().lock.hasPin, mayChangePin: false }));
         }
     }
@@ -52,7 +57,8 @@ export function createSession({ get, set, deadlines, ports, report }: Core, run:
         dropPending,
         hold(command: Command) {
             patch({ pending: command });
-            if (get().phone.app !== 'visible') {
+            pendingSeen = get().phone.app === 'visible';
+            if (!pendingSeen) {
                 pendingEnd.set(ports.clock.now() + PENDING_MS, dropPending);
                 ports.phone.openApp();
             }

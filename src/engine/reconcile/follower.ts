@@ -51,5 +51,11 @@ export function createFollower<T>(
         return done;
     }
 
-    return follow;
+    return {
+        follow,
+        /** The phone has changed the thing by itself. */
+        forget() {
+            applied = UNKNOWN;
+        },
+    };
 }

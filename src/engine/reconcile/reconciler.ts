@@ -102,16 +102,20 @@ export function createReconciler(core: Core, guard: Guard, sensing: Sensing) {
         if (!get().phone.canOverlay && switchedMode(get()) !== null) {
             guard.stop('permission');
         }
-        sensor(sensorRate(get()));
-        frontWindow(wantsFrontWindow(get()));
-        appPrivacy(get().lock.hasPin);
+        sensor.follow(sensorRate(get()));
+        frontWindow.follow(wantsFrontWindow(get()));
+        appPrivacy.follow(get().lock.hasPin);
         // The window goes first: the service may need it in order to start, and the tile must not say On early.
-        await overlay(wantedScene(get()));
-        await Promise.all([service(wantedService(get())), shortcuts(shortcutFace(get()))]);
+        await overlay.follow(wantedScene(get()));
+        await Promise.all([service.follow(wantedService(get())), shortcuts.follow(shortcutFace(get()))]);
     }
 
-    // All the changes that one command makes are applied together.
-    store.subscribe(state => {
+    store.subscribe((state, before) => {
+        // An accessibility service takes its windows with it, even if it is back a moment later.
+        if (state.covering && before.phone.fullCover && !state.phone.fullCover) {
+            overlay.forget();
+        }
+        // All the changes that one command makes are applied together.
         if (state.ready && !queued) {
             queued = true;
             done = Promise.resolve().then(reconcile).catch(report);

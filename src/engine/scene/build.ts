@@ -118,7 +118,8 @@ export function buildScene(state: State): Scene | null {
     if (state.panic && panicShows(state)) {
         return panicScene(state, state.panic);
     }
-    if (state.lock.prompting || (fullCoverOn(state) && !inUse(state.phone))) {
+    const inApp = state.phone.app === 'visible';
+    if ((inApp && state.lock.prompting) || (fullCoverOn(state) && !inUse(state.phone))) {
         return null;
     }
     const resting = restingLayers(state);
@@ -127,7 +128,7 @@ export function buildScene(state: State): Scene | null {
         return null;
     }
     const canvas = canvasOf(state);
-    if (state.lock.locked && state.phone.app === 'visible') {
+    if (inApp && state.lock.locked) {
         return wholeScene(state, layersFill(layers, { ...canvas, cap: Math.min(canvas.cap, LOCK_SCREEN_CAP) }));
     }
     if (state.tilted && tiltCoversAll(state, resting)) {

@@ -8,8 +8,8 @@ export const MAX_ALPHA = 0.92;
 export const TINT_COLORS: Record<Tint, string> = { black: '#000000', warm: '#1a0d00' };
 
 /** Black marks do almost nothing over dark apps. */
-const DARK_MARK = '#474747';
-const SURROUND_MARK = '#4d4d4d';
+const DARK_MARK = '#545454';
+const SURROUND_MARKS = { light: '#666666', dark: '#a0a0a0' };
 const SURROUND_DENSITY = 3;
 
 /** What to draw, in percent. */
@@ -57,11 +57,9 @@ export function layersFill({ dim, tint, pattern }: Layers, canvas: Canvas): Fill
 
 /** Cover at the cap. Under a lower cap plain black leaves text readable, so a second tone breaks it up. */
 export function surroundFill(canvas: Canvas): Fill {
+    const mark = paint(SURROUND_MARKS[canvas.dark ? 'dark' : 'light'], 1, canvas);
     return {
         ground: paint(TINT_COLORS.black, 1, canvas),
-        pattern:
-            canvas.cap < MAX_ALPHA
-                ? placed(patternTile('noise', SURROUND_DENSITY), paint(SURROUND_MARK, 1, canvas), canvas)
-                : null,
+        pattern: canvas.cap < MAX_ALPHA ? placed(patternTile('noise', SURROUND_DENSITY), mark, canvas) : null,
     };
 }

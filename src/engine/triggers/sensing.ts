@@ -71,6 +71,11 @@ export function createSensing({ get, set, keeper, ports, report, safely }: Core,
         return rule;
     }
 
+    function forgetTilt() {
+        tilt.reset();
+        rule = null;
+    }
+
     function senseTilt(sample: SensorSample, state: State) {
         const verdict = tilt.push(sample, state.phone.rotation, currentRule(state.settings.tilt));
         if (verdict && armed(state, 'tilt')) {
@@ -104,6 +109,8 @@ export function createSensing({ get, set, keeper, ports, report, safely }: Core,
         const state = get();
         if (state.settings.tilt.enabled || state.watching.tilt) {
             senseTilt(sample, state);
+        } else if (rule) {
+            forgetTilt();
         }
         if (state.settings.panic.enabled || state.watching.shake) {
             senseShake(sample, state);
@@ -142,9 +149,8 @@ export function createSensing({ get, set, keeper, ports, report, safely }: Core,
             stopSensor?.();
             stopSensor = hz && ports.sensors.listen(hz, sample => safely(() => onSample(sample)), onError);
             if (hz === null) {
-                tilt.reset();
+                forgetTilt();
                 shake.reset();
-                rule = null;
                 set({ tilted: false });
             }
         },
