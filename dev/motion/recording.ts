@@ -31,8 +31,12 @@ function checkUnits(samples: SensorSample[]) {
 
 /** Reads a CSV recording with the columns t, x, y and z. Throws an error that names the cause and its line. */
 export function parseRecording(text: string): SensorSample[] {
-    const [header, ...rows] = Papa.parse<string[]>(text, { delimiter: ',' })
-        .data.map((cells, index) => ({ cells: cells.map(cell => cell.trim()), line: index + 1 }))
+    const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), { delimiter: ',' });
+    if (errors[0]) {
+        throw new Error(`line ${(errors[0].row ?? 0) + 1}: ${errors[0].message}`);
+    }
+    const [header, ...rows] = data
+        .map((cells, index) => ({ cells: cells.map(cell => cell.trim()), line: index + 1 }))
         .filter(({ cells }) => cells.some(Boolean));
     const names = header?.cells.map(name => name.toLowerCase()) ?? [];
     if (!header || COLUMNS.some(column => names.filter(name => name === column).length !== 1)) {

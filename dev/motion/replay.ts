@@ -1,6 +1,6 @@
 import type { SensorSample } from '../../src/engine/motion/sample';
 import { createShakeDetector, type Sensitivity } from '../../src/engine/motion/shake';
-import { createTiltDetector, type TiltRule } from '../../src/engine/motion/tilt';
+import { createTiltDetector, type Pose, type TiltRule } from '../../src/engine/motion/tilt';
 
 const BASELINE_MS = 1000;
 
@@ -10,8 +10,8 @@ export function replayShakes(samples: SensorSample[], sensitivity: Sensitivity =
     return samples.filter(sample => detector.push(sample, sensitivity)).map(sample => sample.t);
 }
 
-/** When a recording would trigger and release the shield at 30° and 500 ms, with its first second as the baseline. */
-export function replayTilts(samples: SensorSample[]): { tilts: number[]; releases: number[] } {
+/** When a recording would trigger and release the shield. The baseline defaults to its first second. */
+export function replayTilts(samples: SensorSample[], given?: Pose): { tilts: number[]; releases: number[] } {
     const detector = createTiltDetector();
     const start = samples.find(sample => Number.isFinite(sample.t))?.t ?? 0;
     const tilts: number[] = [];
@@ -19,7 +19,7 @@ export function replayTilts(samples: SensorSample[]): { tilts: number[]; release
     let rule: TiltRule | null = null;
     for (const sample of samples) {
         if (!rule && Math.abs(sample.t - start) >= BASELINE_MS) {
-            const baseline = detector.restingPose();
+            const baseline = given ?? detector.restingPose();
             rule = baseline && { angleDeg: 30, holdMs: 500, sideways: false, baseline };
         }
         const event = detector.push(sample, 0, rule);

@@ -11,7 +11,7 @@ export interface Pose {
 
 const DEGREES = 180 / Math.PI;
 
-/** Gravity cannot show the roll of an upright phone. Above 60° of pitch, this floor stops noise from being magnified. */
+/** Gravity cannot show the roll of an upright phone. Above 60° of pitch, this floor keeps noise from growing. */
 const MIN_ROLL_LEVER = 0.5;
 
 /** How much further the screen's bottom edge must slope before a movement can be a turn. */

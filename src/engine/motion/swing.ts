@@ -14,6 +14,9 @@ const MIN_SMOOTHNESS = 0.4;
 /** A swing along any line or oval mirrors itself perfectly, at 1. Noise scores 0. */
 const MIN_MIRRORING = 0.65;
 
+/** The more a movement leans one way, as running does, the cleaner its rhythm has to be. */
+const MIRRORING_LEAD = 0.05;
+
 /** Whether the phone was driven both ways along the direction of its widest swing. */
 function hasReturnStroke(readings: Vector[], swing: Vector[]): boolean {
     const widest = swing.reduce((a, b) => (dot(b, b) > dot(a, a) ? b : a));
@@ -59,7 +62,6 @@ export function isBackAndForth(samples: readonly SensorSample[]): boolean {
     return (
         hasReturnStroke(readings, swing) &&
         likeness(swing, 1) >= MIN_SMOOTHNESS &&
-        // The more a movement leans one way, like running, the cleaner its rhythm has to be.
-        mirroring(swing) >= Math.max(MIN_MIRRORING, oneSidedness(readings))
+        mirroring(swing) >= Math.max(MIN_MIRRORING, oneSidedness(readings) + MIRRORING_LEAD)
     );
 }

@@ -1,7 +1,7 @@
 import { record } from './history';
 import { keepsIncline, poseOf, startsTurn, type Pose } from './pose';
 import type { Rotation, SensorSample } from './sample';
-import { mean, type Vector } from './vector';
+import { mean } from './vector';
 
 export type { Pose };
 
@@ -13,7 +13,7 @@ export interface TiltRule {
 }
 
 export interface TiltReading {
-    /** Signed degrees from the baseline, on the axis that counts most now. */
+    /** Signed degrees from the baseline, to a tenth, on the axis that counts most now. */
     offset: number;
     axis: 'pitch' | 'roll';
     /** From 0 to 1 towards the trigger, or towards the release while triggered. */
@@ -21,7 +21,7 @@ export interface TiltReading {
 }
 
 export interface TiltDetector {
-    /** Takes 10 Hz or faster and decides at 10 Hz. A null rule only tracks the pose; another object restarts the hold. */
+    /** Decides at 10 Hz however fast it is fed. A null rule only tracks the pose; a new object restarts the hold. */
     push(sample: SensorSample, rotation: Rotation, rule: TiltRule | null): 'trigger' | 'release' | null;
     /** The same object until a decision changes it. */
     reading(): TiltReading | null;
@@ -39,12 +39,12 @@ const DECISION_MS = 100;
 const RESTING_MS = 1000;
 /** Ten samples at 10 Hz, with jitter. */
 const MIN_RESTING_MS = 850;
-/** About one footstep, and five samples at 10 Hz. */
+/** About one footstep, over which a walker's accelerations cancel. */
 const SMOOTHING_MS = 450;
 /** How long a turned phone waits for Android to report the new display rotation. */
 const TURN_GRACE_MS = 1500;
-/** Finer than a sensor resolves, so that rounding cannot keep an exact angle from counting. */
-const TOLERANCE_DEG = 0.1;
+/** The error of readings rounded to 0.001 g, which must not keep an exact angle from counting. */
+const TOLERANCE_DEG = 0.08;
 
 /** Whether pitch, which ends at ±90°, can get `angleDeg` above and below the baseline. */
 export function reachable(baselinePitch: number, angleDeg: number): { raise: boolean; lower: boolean } {
@@ -63,22 +63,6 @@ function inZone(pose: Pose, rule: TiltRule, triggered: boolean): boolean {
     return triggered
         ? angle <= rule.angleDeg - RELEASE_GAP_DEG + TOLERANCE_DEG
         : angle >= rule.angleDeg - TOLERANCE_DEG;
-}
-
-/** The newest samples that span a footstep: an odd number of them, so that their median is a real reading. */
-function lastStep(history: SensorSample[], now: number): SensorSample[] {
-    const count = history.length - history.findIndex(sample => now - sample.t <= SMOOTHING_MS);
-    return history.slice(count % 2 === 1 ? -count : count < history.length ? -count - 1 : 1);
-}
-
-function middle<T>(items: T[]): T {
-    return items[(items.length - 1) / 2]!;
-}
-
-/** Unlike a mean, a median ignores heel strikes and settles exactly. */
-function median(samples: SensorSample[]): Vector {
-    const along = (axis: keyof Vector) => middle(samples.map(sample => sample[axis]).sort((a, b) => a - b));
-    return { x: along('x'), y: along('y'), z: along('z') };
 }
 
 export function createTiltDetector(): TiltDetector {
@@ -103,34 +87,38 @@ export function createTiltDetector(): TiltDetector {
     }
 
     /** Until Android reports the new rotation, a turn to landscape reads as a tilt. */
-    function awaitsRotation(pose: Pose, from: Pose, now: number): boolean {
-        const turned = turnedSince === null ? startsTurn(pose, from) : keepsIncline(pose, from);
-        turnedSince = turned ? (turnedSince ?? now) : null;
-        return turnedSince !== null && now - turnedSince < TURN_GRACE_MS;
+    function awaitsRotation(poses: Pose[], from: Pose, now: number): boolean {
+        const isTurned = turnedSince === null ? startsTurn : keepsIncline;
+        if (!poses.some(pose => isTurned(pose, from))) {
+            return false;
+        }
+        turnedSince ??= now;
+        return now - turnedSince < TURN_GRACE_MS;
     }
 
     function decide(newest: SensorSample, rule: TiltRule) {
         const { t } = newest;
         const triggered = triggerPose !== null;
-        const step = lastStep(history, t);
-        const pose = poseOf(median(step), rotation);
+        const step = history.filter(sample => t - sample.t <= SMOOTHING_MS);
+        const pose = poseOf(mean(step), rotation);
+        const counts = (sample: SensorSample) =>
+            sample.t >= restartedAt && inZone(poseOf(sample, rotation), rule, triggered);
         const smoothedIn = inZone(pose, rule, triggered);
-        const newestIn = inZone(poseOf(newest, rotation), rule, triggered);
+        const newestIn = counts(newest);
 
-        // The median is half a step old, so the hold counts from then. Ending it, either way, takes both opinions.
+        // The mean says whether the phone is in the zone. Raw samples say since when, so smoothing adds no delay.
         if (smoothedIn) {
-            heldSince ??= Math.max(restartedAt, middle(step).t);
-        } else if (!newestIn) {
-            heldSince = null;
-            turnedSince = null;
+            heldSince ??= step.find(counts)?.t ?? null;
+        } else if (!newestIn && heldSince !== null) {
+            restartHold(t);
         }
-        if (heldSince !== null && awaitsRotation(pose, triggerPose ?? rule.baseline, t)) {
+        if (heldSince !== null && awaitsRotation([pose, poseOf(newest, rotation)], triggerPose ?? rule.baseline, t)) {
             heldSince = t;
         }
 
         const hold = heldSince === null ? 0 : Math.min(1, (t - heldSince) / rule.holdMs);
         const axis = leadingAxis(pose, rule);
-        const offset = pose[axis] - rule.baseline[axis];
+        const offset = Math.round((pose[axis] - rule.baseline[axis]) * 10) / 10 || 0;
         if (offset !== reading?.offset || axis !== reading.axis || hold !== reading.hold) {
             reading = { offset, axis, hold };
         }

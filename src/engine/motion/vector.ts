@@ -21,5 +21,11 @@ export function add(a: Vector, b: Vector, factor = 1): Vector {
 }
 
 export function mean(vectors: readonly Vector[]): Vector {
-    return vectors.reduce((sum, vector) => add(sum, vector, 1 / vectors.length), ZERO);
+    const sum = { x: 0, y: 0, z: 0 };
+    for (const { x, y, z } of vectors) {
+        sum.x += x;
+        sum.y += y;
+        sum.z += z;
+    }
+    return add(ZERO, sum, 1 / vectors.length);
 }
