@@ -35,15 +35,17 @@ export function Handset() {
 
     const width = display.width + 2 * BEZEL;
     const height = display.height + 2 * BEZEL;
-    const tipped = pitch !== READING_PITCH || roll !== 0;
+    const scale = Math.min(1, room.width / width, room.height / height);
+    const transforms = [
+        scale < 1 && `scale(${scale})`,
+        pitch !== READING_PITCH && `rotateX(${(READING_PITCH - pitch) * TIP_SHARE}deg)`,
+        roll !== 0 && `rotateY(${roll * TIP_SHARE}deg)`,
+    ];
     const style = {
         padding: BEZEL,
         left: Math.round((room.width - width) / 2),
         top: Math.round((room.height - height) / 2),
-        scale: Math.min(1, room.width / width, room.height / height),
-        transform: tipped
-            ? `rotateX(${(READING_PITCH - pitch) * TIP_SHARE}deg) rotateY(${roll * TIP_SHARE}deg)`
-            : undefined,
+        transform: transforms.filter(Boolean).join(' '),
     };
     return (
         <div className="stage" ref={stage}>

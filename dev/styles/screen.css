@@ -42,7 +42,9 @@
     position: absolute;
     width: 100%;
 
-    &[data-ink='light-content'] {
+    /* The bars lie over an ordinary overlay and stay bright. */
+    &[data-ink='light-content'],
+    :is(.overlay, .scrim) ~ &:not(.shade ~ *) {
         color: #eef0f3;
     }
 
@@ -147,7 +149,15 @@
     .tile {
         width: 180px;
         height: 68px;
-        box-shadow: 0 2px 10px #0002;
+        border: 1px solid var(--line);
+        background: var(--surface);
+    }
+
+    .tile[aria-pressed='true'] {
+        --quiet: var(--brand);
+        border-color: var(--brand);
+        background: linear-gradient(135deg, color-mix(in srgb, var(--brand) 16%, var(--surface)), var(--surface));
+        color: var(--text);
     }
 }
 
