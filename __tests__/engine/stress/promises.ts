@@ -6,7 +6,8 @@ import { SECRET_TEXT } from './moves';
 
 /* What must hold, in Node's assertions: they run millions of times, and Jest's own are far slower. */
 
-const works = (phone, ...parts) => parts.every(part => !phone.state.faults[part]?.fail);
+/** A call that failed is tried again after a delay, which stalls while the phone sleeps. */
+const works = ({ state }, part) => !state.faults[part]?.fail && (state.screenOn || !state.faults[part]);
 
 /** Checked at every change, settled or not. */
 export function windowIsSafe(phone) {
@@ -25,7 +26,7 @@ export function windowIsSafe(phone) {
 }
 
 export function phoneAgreesWithEngine(phone) {
-    if (!phone.running || !works(phone, 'events')) {
+    if (!phone.running || phone.state.faults.events?.fail) {
         return;
     }
     const state = phone.engineState();
