@@ -14,7 +14,7 @@ module.exports = {
     root: true,
     extends: '@react-native',
     plugins: ['@typescript-eslint'],
-    ignorePatterns: ['android/', 'build/', 'test-results/', 'playwright-report/'],
+    ignorePatterns: ['/android/', 'build/', 'test-results/', 'playwright-report/'],
     rules: { 'no-console': 'error' },
     overrides: [
         {
