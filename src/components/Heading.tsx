@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { COMMON } from '../constants/common';
+import { SPACE } from '../theme';
+import { IconButton } from './Button';
+import { Hint } from './Card';
+import { ArrowLeft } from './icons';
+import { Text } from './Text';
+
+export interface HeadingProps {
+    title: string;
+    subtitle: string;
+    onBack?: () => void;
+}
+
+export function Heading({ title, subtitle, onBack }: HeadingProps) {
+    return (
+        <View style={styles.heading}>
+            {onBack && (
+                <IconButton prominent icon={ArrowLeft} label={COMMON.back} onPress={onBack} style={styles.back} />
+            )}
+            <View style={styles.words}>
+                <Text role="heading" variant="title">
+                    {title}
+                </Text>
+                <Hint>{subtitle}</Hint>
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    heading: { flexDirection: 'row', alignItems: 'flex-start', marginBottom: SPACE.xs },
+    back: { marginLeft: -SPACE.md, marginTop: -SPACE.sm },
+    words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,34 @@
+import { Pressable, type PressableProps, type Role, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { useEngine } from '../hooks/useEngine';
+import { TARGET } from '../theme';
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+    role: Role;
+    label: string;
+    onPress: () => void;
+    style?: StyleProp<ViewStyle>;
+}
+
+/** Under every control: it needs a role and a label, fits a thumb and shows that it is pressed. */
+export function Touchable({ label, style, onPress, ...rest }: TouchableProps) {
+    const engine = useEngine();
+    function press() {
+        if (rest.role === 'switch' || rest.role === 'radio') {
+            engine.haptic();
+        }
+        onPress();
+    }
+    return (
+        <Pressable
+            {...rest}
+            aria-label={label}
+            onPress={press}
+            style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    target: { minWidth: TARGET, minHeight: TARGET, justifyContent: 'center' },
+    pressed: { opacity: 0.6 },
+});

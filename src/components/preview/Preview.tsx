@@ -1,0 +1,96 @@
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { PREVIEW } from '../../constants/guard';
+import type { PreviewFocus } from '../../engine/scene/preview';
+import { useEngineState } from '../../hooks/useEngine';
+import { useSize } from '../../hooks/useLayout';
+import { SPACE, TARGET } from '../../theme';
+import { Adjustable } from '../Adjustable';
+import { ChevronsLeftRight } from '../icons';
+import { Effect } from './Effect';
+import { Knob } from './Knob';
+import { SampleChat } from './SampleChat';
+import { Stage, Tag } from './Stage';
+
+/** The divider's place, in percent of the width. */
+const SPLIT = { min: 5, max: 95, step: 5 };
+const LINE_HEIGHT = 40;
+
+interface ComparisonProps {
+    focus: PreviewFocus;
+}
+
+function Comparison({ focus }: ComparisonProps) {
+    const [{ width, height }, onLayout] = useSize();
+    const [settled, setSettled] = useState(40);
+    const split = useSharedValue(settled);
+    const drag = usePanGesture({
+        activeOffsetX: [-4, 4],
+        failOffsetY: [-12, 12],
+        onUpdate: ({ x }) => split.set(clamp((100 * x) / width, SPLIT.min, SPLIT.max)),
+        onDeactivate: () => scheduleOnRN(setSettled, Math.round(split.get())),
+    });
+    // The clip slides one way and its content the other, so a drag needs no layout and no repaint.
+    const along = useAnimatedStyle(
+        () => ({ transform: [{ translateX: (width * split.get()) / 100 }] }),
+        [split, width],
+    );
+    const still = useAnimatedStyle(
+        () => ({ transform: [{ translateX: (-width * split.get()) / 100 }] }),
+        [split, width],
+    );
+
+    function place(value: number) {
+        split.set(value);
+        setSettled(value);
+    }
+
+    return (
+        <GestureDetector gesture={drag} touchAction="pan-y">
+            <View collapsable={false} onLayout={onLayout} style={StyleSheet.absoluteFill}>
+                <Animated.View style={[styles.clip, along]}>
+                    <Animated.View style={[StyleSheet.absoluteFill, still]}>
+                        <Effect focus={focus} width={width} height={height} />
+                    </Animated.View>
+                </Animated.View>
+                <Tag side="left">{PREVIEW.off}</Tag>
+                <Tag side="right">{PREVIEW.guarded}</Tag>
+                <Animated.View style={[styles.divider, along]}>
+                    <Adjustable
+                        label={PREVIEW.divider}
+                        range={SPLIT}
+                        value={settled}
+                        valueText={PREVIEW.share(100 - settled)}
+                        onChange={place}
+                        style={styles.grip}>
+                        <Knob glyph={ChevronsLeftRight} />
+                    </Adjustable>
+                </Animated.View>
+            </View>
+        </GestureDetector>
+    );
+}
+
+interface PreviewProps extends ComparisonProps {
+    lines?: number;
+}
+
+/** Sample content, bare on one side of a divider and under the guard on the other. */
+export const Preview = memo(({ focus, lines = 3 }: PreviewProps) => {
+    const covering = useEngineState(state => state.covering);
+    return (
+        <Stage style={{ height: lines * LINE_HEIGHT + TARGET }}>
+            <SampleChat lines={lines} />
+            {covering ? <Tag side="right">{PREVIEW.live}</Tag> : <Comparison focus={focus} />}
+        </Stage>
+    );
+});
+
+const styles = StyleSheet.create({
+    clip: { flex: 1, overflow: 'hidden' },
+    divider: { position: 'absolute', top: 0, bottom: 0, left: -TARGET / 2, width: TARGET },
+    grip: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingBottom: SPACE.xs },
+});

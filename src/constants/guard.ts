@@ -1,0 +1,107 @@
+import type { Reason } from '../engine/guard/select';
+import type { Mode, PatternId, Tint } from '../storage/documents';
+import { percent } from './common';
+
+export const HOME = {
+    reasons: {
+        panic: 'A panic is covering the screen',
+        tilt: 'Tilt Shield is covering the screen',
+        paused: 'The guard is paused',
+        privateApp: 'Covered for a private app',
+        never: 'Lifted for an app you never guard',
+        guard: 'Your screen is guarded',
+        off: 'Your screen is not guarded',
+    } satisfies Record<Reason, string>,
+    mode: 'Mode',
+    modeDetails: {
+        dim: 'An even, darker layer',
+        pattern: 'Marks that break up text',
+        both: 'The pattern on top of the dim',
+    } satisfies Record<Mode, string>,
+    pause: 'Pause for 2 minutes',
+    pauseDetail: 'For screenshots, and for apps that ignore taps under a cover.',
+    resumesIn: (seconds: number) =>
+        `Comes back by itself in ${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`,
+    turnOnAgain: 'Turn on again',
+    cannotPost: 'The guard works without this permission, but your shade has no Off or Pause button.',
+    nothingShown: {
+        title: 'The dim is set to 0 %',
+        body: 'The guard is on, but has nothing to draw.',
+        action: 'Open Dim',
+    },
+    statuses: { noSensor: 'No sensor', halted: 'Stopped', notConnected: 'Not connected', unreadable: 'Not hiding' },
+};
+
+export const PREVIEW = {
+    off: 'Off',
+    guarded: 'Guarded',
+    live: 'Under the real cover now',
+    divider: 'Preview divider',
+    share: (guarded: number) => `${percent(guarded)} guarded`,
+    chat: [
+        'Door code is 6093, come up',
+        'On my way. Did the bank call?',
+        'Yes, the loan went through',
+        'Keep it quiet until Friday',
+        'Of course. Results came too',
+        'And?',
+        'All clear. I will tell you tonight',
+        'That is a huge relief',
+        'Table for two at eight?',
+    ],
+};
+
+export const MISSING_LAYER = {
+    dim: { title: 'The guard has no dim', body: 'Its mode is Pattern alone.', action: 'Add the dim' },
+    pattern: { title: 'The guard has no pattern', body: 'Its mode is Dim alone.', action: 'Add the pattern' },
+};
+
+export const DIM = {
+    title: 'Dim',
+    subtitle: 'Darker than the system allows',
+    intensity: 'Intensity',
+    tint: 'Tint',
+    tints: { black: 'Black', warm: 'Warm' } satisfies Record<Tint, string>,
+    limit: (limit: number) => `Android stops an ordinary cover at the mark, ${percent(limit)}.`,
+    goDarker: 'Go darker with Full cover',
+    withGuard: { title: 'Start dim with guard', detail: 'Dims whenever the guard turns on' },
+};
+
+export const PATTERNS = {
+    title: 'Patterns',
+    subtitle: 'Break up text for nearby eyes',
+    pattern: 'Pattern',
+    names: {
+        lines: 'Lines',
+        fineLines: 'Fine lines',
+        grid: 'Grid',
+        dots: 'Dots',
+        noise: 'Noise',
+        diagonal: 'Diagonal',
+    } satisfies Record<PatternId, string>,
+    density: 'Density',
+    opacity: 'Opacity',
+    limit: (cap: number) => `Dim and pattern together stop at ${percent(cap)}. Lower the dim to go past the mark.`,
+};
+
+export const SIDE_CHECK = {
+    title: 'Side check',
+    subtitle: 'See how your screen looks from the side',
+    steps: [
+        'Hold the phone at arm’s length.',
+        'Turn it to the angle a neighbour would see.',
+        'Raise the intensity until the code is hard to read there, but you can still read it up close.',
+    ],
+    another: 'New code',
+    caveat: 'Light, brightness and eyesight all change the result. Sidelong does not change your screen’s viewing angle.',
+    sentences: [
+        'The spare key is under the blue pot.',
+        'The interview has moved to Thursday.',
+        'Your results are ready to collect.',
+        'The rent goes out on the ninth.',
+        'Meet me by the north gate at six.',
+        'The parcel is in locker fourteen.',
+        'They accepted the offer this morning.',
+        'The present is behind the winter coats.',
+    ],
+};

@@ -1,0 +1,89 @@
+import type { Command } from '../engine/events';
+import { PIN_LENGTH } from '../engine/lock/pin';
+import { counted } from './common';
+
+const LENGTH = `${PIN_LENGTH.min} to ${PIN_LENGTH.max} digits`;
+
+/** What to say of each result of a PIN check, a PIN change or one of Android's prompts. */
+export const LOCK_PROBLEMS = {
+    ok: null,
+    cancelled: null,
+    waiting: null,
+    needsPin: null,
+    wrong: 'Wrong PIN. Try again.',
+    error: 'Android’s secure storage did not answer. Try again.',
+    lockedOut: 'Android has stopped accepting tries for now. Your PIN still works.',
+    unavailable: 'Android cannot use that method now. Your PIN still works.',
+    needsCurrent: 'That took too long. Go back and start again.',
+    notDigits: 'Use digits only.',
+    tooShort: `Too short. Use ${LENGTH}.`,
+    tooLong: `Too long. Use ${LENGTH}.`,
+    repeated: 'One repeated digit is too easy to guess.',
+    mismatch: 'The two PINs did not match. Start again.',
+};
+
+export type LockResult = keyof typeof LOCK_PROBLEMS;
+
+export const PIN = {
+    current: {
+        title: 'Enter your current PIN',
+        change: 'Then choose a new one',
+        remove: 'This turns Privacy Lock off',
+    },
+    choose: { title: 'Choose a PIN', subtitle: `Use ${LENGTH}` },
+    backup: { title: 'Choose a backup PIN', subtitle: `${LENGTH}, for when the quicker way in fails` },
+    repeat: { title: 'Enter it again', subtitle: 'To be sure that you have it' },
+    entered: (digits: number) => `${counted(digits, 'digit')} entered`,
+    checking: 'Checking',
+    wait: (seconds: number) => `Too many tries. Wait ${seconds}\u00a0s.`,
+    delete: 'Delete',
+    confirm: 'Confirm',
+};
+
+export const LOCK = {
+    title: 'Sidelong is locked',
+    subtitle: 'Enter your PIN',
+    pending: {
+        off: 'Unlock to turn the guard off',
+        pause: 'Unlock to pause the guard',
+        resume: 'Unlock to resume the guard',
+        disarm: 'Unlock to switch the triggers off',
+        rebaseline: 'Unlock to set a new reading angle',
+        windowOn: 'Unlock to use the reading window',
+        windowOff: 'Unlock to leave the reading window',
+        shortcutOn: 'Unlock to change the cover',
+        shortcutOff: 'Unlock to turn the guard off',
+    } satisfies Record<Command, string>,
+    use: { biometric: 'Use biometrics', device: 'Use screen lock' },
+    forgot: 'Forgot PIN',
+    recover: {
+        title: 'Set a new PIN',
+        biometric: 'Confirm with your biometrics, then choose a new PIN. Your settings stay.',
+        device: 'Confirm with your phone’s screen lock, then choose a new PIN. Your settings stay.',
+    },
+    startAgain: {
+        subtitle: 'Nobody can look it up for you',
+        title: 'Clear Sidelong’s storage',
+        body:
+            'In App info, choose Storage, then Clear storage. That removes the PIN, and with it all your settings, ' +
+            'allowed apps and private apps. Nothing else on the phone is touched.',
+    },
+};
+
+export const LOCK_SETTINGS = {
+    caption: 'Privacy Lock',
+    method: 'Lock method',
+    methods: { none: 'None', device: 'Device', biometric: 'Biometric' },
+    meanings: {
+        open: 'No lock: anyone can open Sidelong.',
+        pin: 'Sidelong opens with your PIN.',
+        device: 'Sidelong opens with your screen lock or your PIN.',
+        biometric: 'Sidelong opens with your biometrics or your PIN.',
+    },
+    noScreenLock: 'Device and Biometric need a screen lock, set in Android’s Settings.',
+    noBiometrics: 'Biometric needs a fingerprint or face, added in Android’s Settings.',
+    pin: 'App PIN',
+    pinSet: 'Set',
+    pinNotSet: 'Not set',
+    remove: { title: 'Remove PIN', detail: 'Turns Privacy Lock off' },
+};

@@ -1,0 +1,48 @@
+import { counted } from './common';
+import { REPLACEMENT_TITLE } from './shell';
+
+const GENERIC = `“${REPLACEMENT_TITLE}”`;
+
+export const FILTER = {
+    title: 'Notifications',
+    subtitle: 'Choose who may interrupt you',
+    toggle: 'Hide notifications',
+    counter: (count: number) => `${count} hidden today. Counts only.`,
+    mode: 'Hidden content',
+    modes: { suppress: 'Suppress fully', generic: GENERIC },
+    flash:
+        'Android can let a notification sound or flash before it is hidden. To stop that, make the app silent ' +
+        'with the button beside it.',
+    access: { missing: 'Notification access is needed', revoked: 'Notification access was turned off' },
+    openSettings: 'Open settings',
+    needsPost: `${GENERIC} needs this permission, so nothing is hidden without it. Grant it, or use Suppress fully.`,
+    notConnected: {
+        title: 'Not connected yet',
+        body:
+            'Access is granted, but Android has not connected Sidelong, so nothing is hidden. If reconnecting ' +
+            'does not help, turn the access off and on.',
+    },
+    reconnect: 'Reconnect',
+    unreadable: { title: 'Nothing is being hidden', body: 'Your allow list could not be read, so every app shows.' },
+    caption: 'Allowed apps show as usual',
+    allow: (app: string) => `Allow ${app}`,
+    allowed: 'Allowed',
+    hidden: 'Hidden',
+    notAllowed: 'Not allowed',
+    alwaysAllowed: 'Always allowed',
+    appSettings: (app: string) => `Notification settings for ${app}`,
+    consent: {
+        title: 'Hide notifications?',
+        scope: (allowed: number) =>
+            allowed === 0
+                ? 'You have allowed no apps yet, so new notifications from all of them will be hidden.'
+                : `New notifications will be hidden, except from the ${counted(allowed, 'app')} you have allowed.`,
+        fates: {
+            suppress: 'They leave no trace in the shade and cannot be brought back.',
+            generic: `A silent ${GENERIC} takes their place.`,
+        },
+        spared: 'Calls, alarms, emergency alerts and the system always show. What is already in the shade stays.',
+        caution: 'Allow any app you rely on for medicine, reminders or sign-in approvals.',
+        confirm: 'Turn on',
+    },
+};

@@ -1,0 +1,60 @@
+import type { TriggerBlock } from '../engine/triggers/select';
+import { counted, degrees } from './common';
+
+export const TRIGGERS = {
+    title: 'Triggers',
+    subtitle: 'Protection that follows your hand',
+    blocks: {
+        noSensor: 'Off: no motion sensor is working',
+        needsPermission: 'Off: needs permission to draw over other apps',
+        halted: 'Off: Android stopped Sidelong',
+    } satisfies Record<TriggerBlock, string>,
+    halted: { title: 'Android stopped Sidelong', body: 'Your triggers keep their settings, and can start again.' },
+};
+
+export const TILT = {
+    title: 'Tilt Shield',
+    detail: 'Covers the screen when you tip it',
+    gauge: 'Tilt gauge',
+    waiting: 'Hold it as you read',
+    fromBaseline: { pitch: 'from your reading angle', roll: 'sideways from your angle' },
+    covered: 'Covered: tip it back',
+    releasesAt: (angle: number) => `Lifts within ${degrees(angle)}`,
+    coversAt: (angle: number) => `Covers from ${degrees(angle)}`,
+    unreachable: {
+        raise: 'Raising the phone cannot reach this angle from where you read. Lowering it can.',
+        lower: 'Lowering the phone cannot reach this angle from where you read. Raising it can.',
+    },
+    rebaseline: 'Use this angle for reading',
+    angle: 'Angle',
+    hold: 'Hold time',
+    action: 'When tilted',
+    actions: { guard: 'Guard on', dimMax: 'Dim to max', pattern: 'Pattern' },
+    sideways: { title: 'Sideways tilt too', detail: 'Also when the screen rolls towards a neighbour' },
+};
+
+export const SHAKE = {
+    title: 'Shake to Panic',
+    detail: 'Shake to cover everything at once',
+    notRehearsed: 'Still off: switch it on again and try the way out',
+    action: 'When shaken',
+    actions: { dim: 'Dim Screen', fakeCrash: 'Fake Crash' },
+    sensitivity: 'Sensitivity',
+    sensitivities: { low: 'Low', medium: 'Medium', high: 'High' },
+    release: 'Panic release',
+    releases: { doubleTap: 'Double tap', longPress: 'Long press' },
+    wayOut: {
+        doubleTap: 'A panic takes every touch until you double-tap the screen.',
+        longPress: 'A panic takes every touch until you press and hold for 2 seconds.',
+    },
+    test: 'Test',
+    testHint: 'Test shows your panic for 3 seconds.',
+    meter: {
+        label: 'Shake meter',
+        start: 'Try a shake',
+        stop: 'Stop',
+        prompt: 'Shake back and forth, past the mark three times',
+        counted: (shakes: number) => `${counted(shakes, 'shake')} counted`,
+        force: (g: number) => `${g.toFixed(1)}\u00a0g`,
+    },
+};

@@ -1,0 +1,87 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useCallback, useContext, useMemo } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { trackShown } from '../context/shown';
+import { useBack } from '../hooks/useBack';
+import { useEngineState } from '../hooks/useEngine';
+import { AboutScreen } from '../screens/about/AboutScreen';
+import { LicencesScreen } from '../screens/about/LicencesScreen';
+import { CoverScreen } from '../screens/cover/CoverScreen';
+import { AppRuleDialog, ClearRulesDialog } from '../screens/cover/dialogs';
+import { FullCoverScreen } from '../screens/cover/FullCoverScreen';
+import { PrivateAppsScreen } from '../screens/cover/PrivateAppsScreen';
+import { SideCheckScreen } from '../screens/dim/SideCheckScreen';
+import { ModeDialog } from '../screens/home/ModeDialog';
+import { PinScreen } from '../screens/lock/PinScreen';
+import { FilterConsentDialog } from '../screens/notifications/FilterConsentDialog';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { AppearanceDialog, ResetDialog, ShortcutToolDialog } from '../screens/settings/dialogs';
+import { ShortcutsScreen } from '../screens/settings/ShortcutsScreen';
+import { PALETTES, SchemeContext } from '../theme';
+import type { Routes } from './routes';
+import { Tabs } from './Tabs';
+
+const { Navigator, Group, Screen } = createNativeStackNavigator<Routes>();
+
+function useNavigationTheme() {
+    const scheme = useContext(SchemeContext);
+    return useMemo(() => {
+        const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+        return { ...base, colors: { ...base.colors, background: PALETTES[scheme].page } };
+    }, [scheme]);
+}
+
+/** Everything behind the lock. */
+export function Navigation() {
+    const container = useNavigationContainerRef<Routes>();
+    const still = useReducedMotion();
+    // Settings that cannot be read may well belong to someone who has been through onboarding.
+    const onboarded = useEngineState(
+        ({ settings, storage }) => settings.app.onboardingDone || storage.unreadable.includes('app'),
+    );
+
+    useBack(
+        useCallback(() => {
+            const canGoBack = container.canGoBack();
+            if (canGoBack) {
+                container.goBack();
+            }
+            return canGoBack;
+        }, [container]),
+    );
+
+    return (
+        <NavigationContainer ref={container} theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
+            <Navigator
+                screenLayout={trackShown}
+                screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}>
+                {onboarded ? (
+                    <>
+                        <Screen name="Tabs" component={Tabs} />
+                        <Screen name="Tour" component={OnboardingScreen} />
+                        <Screen name="Cover" component={CoverScreen} />
+                        <Screen name="FullCover" component={FullCoverScreen} />
+                        <Screen name="PrivateApps" component={PrivateAppsScreen} />
+                        <Screen name="SideCheck" component={SideCheckScreen} />
+                        <Screen name="Pin" component={PinScreen} />
+                        <Screen name="Shortcuts" component={ShortcutsScreen} />
+                        <Screen name="About" component={AboutScreen} />
+                        <Screen name="Licences" component={LicencesScreen} />
+                        <Group screenOptions={{ presentation: 'transparentModal', animation: still ? 'none' : 'fade' }}>
+                            <Screen name="Mode" component={ModeDialog} />
+                            <Screen name="AppRule" component={AppRuleDialog} />
+                            <Screen name="ClearRules" component={ClearRulesDialog} />
+                            <Screen name="FilterConsent" component={FilterConsentDialog} />
+                            <Screen name="ShortcutTool" component={ShortcutToolDialog} />
+                            <Screen name="Appearance" component={AppearanceDialog} />
+                            <Screen name="Reset" component={ResetDialog} />
+                        </Group>
+                    </>
+                ) : (
+                    <Screen name="Onboarding" component={OnboardingScreen} />
+                )}
+            </Navigator>
+        </NavigationContainer>
+    );
+}

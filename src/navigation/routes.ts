@@ -1,0 +1,32 @@
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Tab } from '../storage/documents';
+
+export type TabRoutes = Record<Tab, undefined>;
+
+export type Routes = {
+    Onboarding: undefined;
+    Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+    /** Onboarding again, from Settings. */
+    Tour: undefined;
+    Cover: undefined;
+    FullCover: undefined;
+    PrivateApps: undefined;
+    SideCheck: undefined;
+    Pin: { purpose: 'set' | 'backup' | 'change' | 'remove' };
+    Shortcuts: undefined;
+    About: undefined;
+    Licences: undefined;
+    Mode: undefined;
+    AppRule: { packageName: string; label: string };
+    ClearRules: undefined;
+    FilterConsent: undefined;
+    ShortcutTool: undefined;
+    Appearance: undefined;
+    Reset: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+/** From a tab, too: what the tabs cannot handle goes up to the stack. */
+export const useStack = () => useNavigation<NativeStackNavigationProp<Routes & TabRoutes>>();

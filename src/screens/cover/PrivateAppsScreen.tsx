@@ -1,0 +1,51 @@
+import { memo } from 'react';
+import { AppIcon } from '../../components/apps/AppIcon';
+import { AppList, type AppRowProps } from '../../components/apps/AppList';
+import { Card } from '../../components/Card';
+import { Heading } from '../../components/Heading';
+import { RotateCcw } from '../../components/icons';
+import { PermissionNotice } from '../../components/PermissionNotice';
+import { LinkRow } from '../../components/Row';
+import { PRIVATE_APPS } from '../../constants/cover';
+import { withMarkedApps } from '../../engine/apps/list';
+import { useEngineState } from '../../hooks/useEngine';
+import { useInstalledApps } from '../../hooks/useInstalledApps';
+import { type ScreenProps, useStack } from '../../navigation/routes';
+import { FullCoverNotice } from './FullCoverNotice';
+
+const TONES = { always: 'good', never: 'caution' } as const;
+
+const RuleRow = memo(({ app }: AppRowProps) => {
+    const { navigate } = useStack();
+    const { packageName, label } = app;
+    const rule = useEngineState(state => state.settings.appRules.rules[packageName]);
+    return (
+        <LinkRow
+            picture={<AppIcon app={app} />}
+            title={label}
+            badge={rule && { text: PRIVATE_APPS.rules[rule], tone: TONES[rule] }}
+            onPress={() => navigate('AppRule', { packageName, label })}
+        />
+    );
+});
+
+export function PrivateAppsScreen({ navigation }: ScreenProps<'PrivateApps'>) {
+    const rules = useEngineState(state => state.settings.appRules.rules);
+    const fullCover = useEngineState(state => state.phone.fullCover);
+    return (
+        <AppList installed={useInstalledApps(withMarkedApps, rules)} caption={PRIVATE_APPS.caption} AppRow={RuleRow}>
+            <Heading title={PRIVATE_APPS.title} subtitle={PRIVATE_APPS.subtitle} onBack={navigation.goBack} />
+            <PermissionNotice permission="overlay" />
+            {!fullCover && <FullCoverNotice />}
+            {Object.keys(rules).length > 0 && (
+                <Card>
+                    <LinkRow
+                        icon={RotateCcw}
+                        title={PRIVATE_APPS.clear}
+                        onPress={() => navigation.navigate('ClearRules')}
+                    />
+                </Card>
+            )}
+        </AppList>
+    );
+}

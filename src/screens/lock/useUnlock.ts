@@ -1,0 +1,42 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import type { LockResult } from '../../constants/lock';
+import { quickMethod } from '../../engine/lock/select';
+import { inUse } from '../../engine/state';
+import { useEngine, useEngineState } from '../../hooks/useEngine';
+
+/** The ways in. Android's prompt opens unasked once for the lock, and once for each command that waits on it. */
+export function useUnlock() {
+    const { lock } = useEngine();
+    const { method, pending, inFront, storeFailed } = useEngineState(state => ({
+        method: quickMethod(state),
+        pending: state.lock.pending,
+        inFront: state.phone.app === 'visible' && inUse(state.phone),
+        storeFailed: state.lock.storeFailed,
+    }));
+    const [result, setResult] = useState<LockResult>('ok');
+    // Not once a visit: coming back from a cancelled credential screen is a visit too.
+    const offered = useRef(false);
+    const prompt = useCallback(() => lock.unlockQuickly().then(setResult), [lock]);
+
+    useEffect(() => {
+        if (pending) {
+            offered.current = false;
+        }
+    }, [pending]);
+
+    useEffect(() => {
+        if (method && inFront && !offered.current) {
+            offered.current = true;
+            prompt();
+        }
+    }, [method, inFront, pending, prompt]);
+
+    return {
+        method,
+        pending,
+        storeFailed,
+        prompt,
+        result: storeFailed && result === 'ok' ? 'error' : result,
+        submit: (pin: string) => lock.unlock(pin).then(setResult),
+    };
+}
