@@ -34,7 +34,7 @@ export function createGuardService(clock: Clock): GuardService {
         const again = () => display(notice);
         return display(notice)
             .catch(() => wait(RETRY_MS).then(again))
-            .catch(() => NativeService.openFoothold().then(again));
+            .catch(refusal => NativeService.openFoothold().then(again, () => Promise.reject(refusal)));
     }
 
     /** A displayed notification means only that the start was asked for. The runner being called is the proof. */
