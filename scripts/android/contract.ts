@@ -1,0 +1,43 @@
+import ts from 'typescript';
+import { COMMANDS } from '../../src/engine/events';
+import { captures, KOTLIN, missing, read, type Files } from './project';
+
+const CONTRACT = ['src/engine/events.ts', 'src/engine/ports.ts', 'src/engine/scene/types.ts'];
+
+/** The one-word strings in each of these files are exactly the field names and values of its types. */
+const SPELLED_IN: Record<string, string[]> = {
+    'notifications/AppDirectory.kt': ['AppFacts'],
+    'notifications/NotificationFacts.kt': ['NotificationFacts'],
+    'overlay/Finger.kt': ['Touch'],
+    'overlay/FullCoverService.kt': ['FrontWindow'],
+    'overlay/Scene.kt': ['Scene', 'Host', 'Fill', 'Paint', 'Pattern', 'Band', 'Handle', 'HandleMove', 'PanicFace'],
+    'overlay/TileShaders.kt': ['Tile', 'Shape'],
+    'shortcuts/AddRequests.kt': ['AddResult'],
+    'system/Events.kt': ['PhoneEvent'],
+    'system/PhoneStatus.kt': ['PhoneStatus'],
+    'system/SystemPages.kt': ['SystemPage'],
+};
+
+function wordsIn(node: ts.Node): string[] {
+    if (ts.isStringLiteral(node)) {
+        return [node.text];
+    }
+    const inside = node.getChildren().flatMap(wordsIn);
+    return ts.isPropertySignature(node) ? [node.name.getText(), ...inside] : inside;
+}
+
+export function checkContract(main: Files): string[] {
+    const source = ts.createSourceFile('contract.ts', CONTRACT.map(read).join('\n'), ts.ScriptTarget.Latest, true);
+    const types = source.statements.filter(node => ts.isInterfaceDeclaration(node) || ts.isTypeAliasDeclaration(node));
+    const spelled = (file: string) => captures(main[`${KOTLIN}/${file}`] ?? '', /"([a-z]\w*)"/g);
+    const unknown = (file: string, known: Iterable<string>) =>
+        missing(spelled(file), known).map(word => `${file} has "${word}", which the engine does not know`);
+
+    return [
+        ...Object.entries(SPELLED_IN).flatMap(([file, names]) => {
+            const words = types.filter(type => names.includes(type.name.text)).flatMap(wordsIn);
+            return [...missing(words, spelled(file)).map(word => `${file} lacks "${word}"`), ...unknown(file, words)];
+        }),
+        ...unknown('shortcuts/ShortcutFace.kt', COMMANDS),
+    ];
+}
