@@ -81,6 +81,8 @@ test('High works when a shake saturates a single axis, along gravity or across i
 
 /** A runner is pushed up during each footfall and weightless between them. */
 const footfall = t => 3.1 * Math.max(0, wave(t, 2.9));
+const bounce = (t, size) => 1 + size * wave(t, 3);
+const shove = t => (t < 600 ? 3.5 * Math.max(0, wave(t, 5)) : 0);
 const knock = t => 6 * Math.exp(-(t % 240) / 30) * wave(t % 240, 25, 0.25);
 const BOUNCES = { 400: { x: 2, y: 7, z: 1 }, 600: { x: -1, y: -5, z: 0 }, 800: { x: 1, y: 3, z: 2 } };
 
@@ -90,6 +92,10 @@ test.each([
         'running with it in a pocket',
         t => ({ x: 1.5 * wave(t, 8.7), y: footfall(t) + 1.2 * wave(t, 1.45), z: 1.4 * wave(t, 5.8) }),
     ],
+    ['a springy run', t => ({ x: 0, y: bounce(t, 1.8), z: 0 })],
+    ['a springy run with a jolt', t => ({ x: 0, y: t === 920 ? -1.3 : bounce(t, 1.8), z: 0 })],
+    ['a run with a hard leg swing', t => ({ x: 1.2 + 0.9 * wave(t, 6), y: bounce(t, 2.3), z: 0 })],
+    ['being jostled from three sides', t => add(FLAT, turn({ ...ZERO, x: shove(t) }, 120 * Math.floor(t / 200)))],
     ['knocking on the table', t => ({ x: 0, y: 0, z: 1 + knock(t) })],
     ['a drop that bounces', t => BOUNCES[t] ?? (t < 800 ? ZERO : FLAT)],
     ['rattling in a mount', t => ({ x: 3 * wave(t, 14), y: 0, z: 1 })],

@@ -143,9 +143,9 @@ test('at rotation 90 the top of the screen is the x axis', () => {
     expect(detector.restingPose().pitch).toBeCloseTo(45);
 });
 
-test('tipping through flat is not mistaken for a turn', () => {
-    const samples = sampled(t => (t < 1000 ? gravity(20, 0) : gravity(-20, 10)), 2000);
-    expect(run(samples, { ...RULE, baseline: { pitch: 20, roll: 0 } }).trigger).toEqual([1500]);
+test('tipping through flat on a jolting walk is not mistaken for a turn', () => {
+    const samples = sampled(t => gravity(t < 1000 ? 25 : -10, t % 500 === 400 ? 28 : 0), 2000);
+    expect(run(samples, { ...RULE, baseline: { pitch: 25, roll: 0 } }).trigger).toEqual([1500]);
 });
 
 test('a slight lean of an upright phone is not a roll', () => {

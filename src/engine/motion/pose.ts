@@ -48,5 +48,6 @@ export function keepsIncline(pose: Pose, from: Pose): boolean {
 
 /** Whether the phone is going onto its side like a steering wheel, and not tipping over through flat. */
 export function startsTurn(pose: Pose, from: Pose): boolean {
-    return keepsIncline(pose, from) && slope(pose) - slope(from) > MIN_TURN_SLOPE_DEG && pose.pitch > -slope(pose);
+    const pastLandscape = pose.pitch < -slope(pose) / 4;
+    return keepsIncline(pose, from) && slope(pose) - slope(from) > MIN_TURN_SLOPE_DEG && !pastLandscape;
 }

@@ -87,7 +87,9 @@ export function createTiltDetector(): TiltDetector {
     }
 
     /** Until Android reports the new rotation, a turn to landscape reads as a tilt. */
-    function awaitsRotation(poses: Pose[], from: Pose, now: number): boolean {
+    function awaitsRotation(step: SensorSample[], from: Pose, now: number): boolean {
+        // The later half of the step shows a turn sooner, and is still steadier than one sample.
+        const poses = [step, step.slice(Math.floor(step.length / 2))].map(part => poseOf(mean(part), rotation));
         const isTurned = turnedSince === null ? startsTurn : keepsIncline;
         if (!poses.some(pose => isTurned(pose, from))) {
             return false;
@@ -112,7 +114,7 @@ export function createTiltDetector(): TiltDetector {
         } else if (!newestIn && heldSince !== null) {
             restartHold(t);
         }
-        if (heldSince !== null && awaitsRotation([pose, poseOf(newest, rotation)], triggerPose ?? rule.baseline, t)) {
+        if (heldSince !== null && awaitsRotation(step, triggerPose ?? rule.baseline, t)) {
             heldSince = t;
         }
 
