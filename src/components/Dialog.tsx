@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { COMMON } from '../constants/common';
+import { useLayout } from '../hooks/useLayout';
 import { SPACE, themed } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { useSafePadding } from './Frame';
@@ -15,10 +16,11 @@ interface DialogProps extends PropsWithChildren {
 /** The body of a dialog route. A route shares the app's window, so the lock and its veil hide it too. */
 export function Dialog({ title, confirm, children }: DialogProps) {
     const styles = useStyles();
+    const { cramped } = useLayout();
     const { goBack } = useNavigation();
     return (
         <View role="dialog" aria-modal aria-label={title} style={[styles.scrim, useSafePadding()]}>
-            <ScrollView contentContainerStyle={styles.centre}>
+            <ScrollView contentContainerStyle={[styles.centre, { padding: cramped ? SPACE.sm : SPACE.xl }]}>
                 <Pressable aria-hidden tabIndex={-1} onPress={goBack} style={StyleSheet.absoluteFill} />
                 <View collapsable={false} style={styles.card}>
                     <Text role="heading" variant="subtitle">
@@ -27,7 +29,7 @@ export function Dialog({ title, confirm, children }: DialogProps) {
                     {children}
                     <View style={styles.buttons}>
                         <Button kind="plain" label={COMMON.cancel} onPress={goBack} />
-                        {confirm && <Button {...confirm} />}
+                        {confirm && <Button {...confirm} style={styles.confirm} />}
                     </View>
                 </View>
             </ScrollView>
@@ -37,7 +39,7 @@ export function Dialog({ title, confirm, children }: DialogProps) {
 
 const useStyles = themed(palette => ({
     scrim: { flex: 1, backgroundColor: palette.scrim },
-    centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.lg },
+    centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
     card: {
         width: '100%',
         maxWidth: 400,
@@ -50,4 +52,5 @@ const useStyles = themed(palette => ({
         backgroundColor: palette.surface,
     },
     buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACE.sm },
+    confirm: { minWidth: 96 },
 }));

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COMMON } from '../constants/common';
 import { SPACE } from '../theme';
@@ -12,7 +13,8 @@ export interface HeadingProps {
     onBack?: () => void;
 }
 
-export function Heading({ title, subtitle, onBack }: HeadingProps) {
+/** `children` are actions at the far end. */
+export function Heading({ title, subtitle, onBack, children }: PropsWithChildren<HeadingProps>) {
     return (
         <View style={styles.heading}>
             {onBack && (
@@ -24,6 +26,7 @@ export function Heading({ title, subtitle, onBack }: HeadingProps) {
                 </Text>
                 <Hint>{subtitle}</Hint>
             </View>
+            {children}
         </View>
     );
 }

@@ -22,7 +22,7 @@ export function RestrictedHelp({ permission }: RestrictedHelpProps) {
     return (
         <Card>
             <Block>
-                <Text role="heading" aria-live="polite" variant="strong">
+                <Text role="heading" accessibilityLiveRegion="polite" variant="strong">
                     {RESTRICTED.title}
                 </Text>
                 <Hint>{RESTRICTED.steps}</Hint>

@@ -15,7 +15,12 @@ export function StorageBar() {
     }
     return (
         <View style={styles.bar}>
-            <Text role="alert" aria-live="polite" variant="detail" maxFontSizeMultiplier={1.4} style={styles.words}>
+            <Text
+                role="alert"
+                accessibilityLiveRegion="polite"
+                variant="detail"
+                maxFontSizeMultiplier={1.4}
+                style={styles.words}>
                 {unreadable.length > 0 ? STORAGE.unreadable : STORAGE.saveFailed}
             </Text>
             <Button kind="plain" label={COMMON.retry} onPress={settings.retry} />

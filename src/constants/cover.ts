@@ -7,7 +7,7 @@ export const COVER = {
     shapes: { whole: 'Whole screen', window: 'Reading window' },
     shapeDetails: {
         whole: 'Your dim and pattern lie evenly over the screen.',
-        window: 'One band shows your dim and pattern, and the rest is as dark as it can be. A handle moves the band.',
+        window: 'One band shows your dim and pattern, and the rest is heavily covered. A handle moves the band over any app.',
     },
     height: 'Window height',
     heightValue: (dp: number) => `${dp}\u00a0dp`,
@@ -20,7 +20,7 @@ export const COVER = {
 export const FULL_COVER = {
     title: 'Full cover',
     subtitle: 'An optional accessibility service',
-    detail: 'Darker, and over the keyboard, the shade and password screens',
+    detail: 'Darker, and over the shade and password screens',
     failed: 'Android would not draw it, so the ordinary cover is in use',
     does: {
         title: 'What it does',
@@ -52,7 +52,7 @@ export const PRIVATE_APPS = {
         never: 'The guard lifts while it is in front',
         none: 'Follows the Screen Guard switch',
     },
-    everywhere: 'Tilt Shield and Shake to Panic work in every app.',
+    everywhere: 'Tilt and shake work in every app.',
     summary(always: number, never: number) {
         const parts = [always > 0 && `${always} always guarded`, never > 0 && `${never} never guarded`];
         return parts.filter(Boolean).join(' · ') || 'Guard chosen apps as they open';

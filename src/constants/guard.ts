@@ -62,7 +62,7 @@ export const DIM = {
     intensity: 'Intensity',
     tint: 'Tint',
     tints: { black: 'Black', warm: 'Warm' } satisfies Record<Tint, string>,
-    limit: (limit: number) => `Android stops an ordinary cover at the mark, ${percent(limit)}.`,
+    limit: (limit: number) => `Android limits an ordinary cover to ${percent(limit)}.`,
     goDarker: 'Go darker with Full cover',
     withGuard: { title: 'Start dim with guard', detail: 'Dims whenever the guard turns on' },
 };

@@ -7,7 +7,7 @@ export const FILTER = {
     title: 'Notifications',
     subtitle: 'Choose who may interrupt you',
     toggle: 'Hide notifications',
-    counter: (count: number) => `${count} hidden today. Counts only.`,
+    counter: (count: number) => `${count} hidden today. Counts\u00a0only.`,
     mode: 'Hidden content',
     modes: { suppress: 'Suppress fully', generic: GENERIC },
     flash:
@@ -15,7 +15,7 @@ export const FILTER = {
         'with the button beside it.',
     access: { missing: 'Notification access is needed', revoked: 'Notification access was turned off' },
     openSettings: 'Open settings',
-    needsPost: `${GENERIC} needs this permission, so nothing is hidden without it. Grant it, or use Suppress fully.`,
+    needsPost: `Without this permission, ${GENERIC} hides nothing. Grant it, or use Suppress fully.`,
     notConnected: {
         title: 'Not connected yet',
         body:

@@ -1,18 +1,18 @@
 export const ONBOARDING = {
     cards: {
         cover: {
-            title: 'Your screen is for your eyes',
-            body: 'Dim it, lay a pattern over it, or show only the lines you are reading, while you use other apps.',
+            title: 'Your screen is\nfor your eyes',
+            body: 'Dim it, lay a pattern over it, or show only the lines you are reading.',
         },
         triggers: {
-            title: 'Cover it with a tilt or a shake',
+            title: 'Cover it with\na tilt or a shake',
             body: 'Tip the phone to cover it, or shake it to panic. Notifications show only from the apps you allow.',
         },
         limits: {
-            title: 'Software, with honest limits',
+            title: 'It is software,\nso it has limits',
             body:
-                'Sidelong cannot narrow your screen’s viewing angle as a physical protector does. Android keeps its ' +
-                'shade, its lock screen and some password screens above an ordinary cover.',
+                'It cannot narrow the viewing angle as a physical protector does. The shade, the lock ' +
+                'screen and some password screens can stay uncovered.',
         },
     },
     step: (step: number, of: number) => `Step ${step} of ${of}`,

@@ -14,7 +14,7 @@ export const TRIGGERS = {
 
 export const TILT = {
     title: 'Tilt Shield',
-    detail: 'Covers the screen when you tip it',
+    detail: 'Covers when you tip it',
     gauge: 'Tilt gauge',
     waiting: 'Hold it as you read',
     fromBaseline: { pitch: 'from your reading angle', roll: 'sideways from your angle' },
@@ -35,7 +35,7 @@ export const TILT = {
 
 export const SHAKE = {
     title: 'Shake to Panic',
-    detail: 'Shake to cover everything at once',
+    detail: 'Covers everything at once',
     notRehearsed: 'Still off: switch it on again and try the way out',
     action: 'When shaken',
     actions: { dim: 'Dim Screen', fakeCrash: 'Fake Crash' },

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { useEngine, useEngineState } from '../hooks/useEngine';
 import { LockScreen } from '../screens/lock/LockScreen';
 import { Navigation } from './Navigation';
@@ -6,11 +6,14 @@ import { Navigation } from './Navigation';
 /** The lock stands in place of the navigator, not on it, so no transition or Back can show what is behind. */
 export function Gate() {
     const engine = useEngine();
-    const { locked, visits } = useEngineState(state => ({ locked: state.lock.locked, visits: state.visits }));
+    const locked = useEngineState(state => state.lock.locked);
+    const visits = useEngineState(state => state.visits);
+    const homeCalls = useEngineState(state => state.homeCalls);
 
     useEffect(() => {
         engine.reveal();
     }, [engine, visits]);
 
-    return useMemo(() => (locked ? <LockScreen /> : <Navigation />), [locked]);
+    // A new navigator opens at the last tab, which each call for Home has just set.
+    return locked ? <LockScreen /> : <Navigation key={homeCalls} />;
 }

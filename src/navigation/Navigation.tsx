@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useCallback, useContext, useMemo } from 'react';
+import { memo, useCallback, useContext, useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { trackShown } from '../context/shown';
 import { useBack } from '../hooks/useBack';
@@ -33,7 +33,7 @@ function useNavigationTheme() {
 }
 
 /** Everything behind the lock. */
-export function Navigation() {
+export const Navigation = memo(() => {
     const container = useNavigationContainerRef<Routes>();
     const still = useReducedMotion();
     // Settings that cannot be read may well belong to someone who has been through onboarding.
@@ -84,4 +84,4 @@ export function Navigation() {
             </Navigator>
         </NavigationContainer>
     );
-}
+});

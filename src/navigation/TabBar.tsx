@@ -18,7 +18,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     const width = useWindowDimensions().width - insets.left - insets.right;
     const inline = width >= WIDTHS.inline.labels + WIDTHS.inline.rest;
     const { labels, rest } = WIDTHS[inline ? 'inline' : 'stacked'];
-    const clear = { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
+    const clear = {
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left + SPACE.xs,
+        paddingRight: insets.right + SPACE.xs,
+    };
     return (
         <View role="tablist" style={[styles.bar, clear]}>
             {TABS.map((tab, index) => {

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { AppIcon } from '../../components/apps/AppIcon';
 import { AppList, type AppRowProps } from '../../components/apps/AppList';
-import { Card } from '../../components/Card';
+import { IconButton } from '../../components/Button';
 import { Heading } from '../../components/Heading';
-import { RotateCcw } from '../../components/icons';
+import { Trash2 } from '../../components/icons';
 import { PermissionNotice } from '../../components/PermissionNotice';
 import { LinkRow } from '../../components/Row';
 import { PRIVATE_APPS } from '../../constants/cover';
@@ -34,18 +34,17 @@ export function PrivateAppsScreen({ navigation }: ScreenProps<'PrivateApps'>) {
     const fullCover = useEngineState(state => state.phone.fullCover);
     return (
         <AppList installed={useInstalledApps(withMarkedApps, rules)} caption={PRIVATE_APPS.caption} AppRow={RuleRow}>
-            <Heading title={PRIVATE_APPS.title} subtitle={PRIVATE_APPS.subtitle} onBack={navigation.goBack} />
-            <PermissionNotice permission="overlay" />
-            {!fullCover && <FullCoverNotice />}
-            {Object.keys(rules).length > 0 && (
-                <Card>
-                    <LinkRow
-                        icon={RotateCcw}
-                        title={PRIVATE_APPS.clear}
+            <Heading title={PRIVATE_APPS.title} subtitle={PRIVATE_APPS.subtitle} onBack={navigation.goBack}>
+                {Object.keys(rules).length > 0 && (
+                    <IconButton
+                        icon={Trash2}
+                        label={PRIVATE_APPS.clear}
                         onPress={() => navigation.navigate('ClearRules')}
                     />
-                </Card>
-            )}
+                )}
+            </Heading>
+            <PermissionNotice permission="overlay" />
+            {!fullCover && <FullCoverNotice />}
         </AppList>
     );
 }

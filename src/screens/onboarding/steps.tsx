@@ -84,7 +84,8 @@ export function PermissionStep({ permission, granted }: PermissionStepProps) {
 const styles = StyleSheet.create({
     step: { flexGrow: 1, justifyContent: 'center', gap: SPACE.xl, paddingHorizontal: SPACE.xl, paddingVertical: 0 },
     beside: { flexDirection: 'row', alignItems: 'center' },
-    words: { gap: SPACE.md },
-    rest: { flex: 1 },
+    // As tall as the longest card, so that the pictures stay level.
+    words: { gap: SPACE.md, minHeight: 160 },
+    rest: { flex: 1, justifyContent: 'center' },
     state: { flexDirection: 'row' },
 });

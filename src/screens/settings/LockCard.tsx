@@ -33,7 +33,7 @@ export function LockCard() {
                 <Hint>{WORDS.meanings[working ?? (hasPin ? 'pin' : 'open')]}</Hint>
                 {!offered.biometric && <Hint>{offered.device ? WORDS.noBiometrics : WORDS.noScreenLock}</Hint>}
                 {problem && (
-                    <Text role="alert" aria-live="polite" variant="detail" ink="alert">
+                    <Text role="alert" accessibilityLiveRegion="polite" variant="detail" ink="alert">
                         {problem}
                     </Text>
                 )}

@@ -25,7 +25,7 @@ function ShortcutCard({ kind }: ShortcutProps) {
             <Block>
                 <ShortcutPicture kind={kind} />
                 {result && (
-                    <Text role="status" aria-live="polite" variant="detail" ink={there ? 'good' : 'text'}>
+                    <Text role="status" accessibilityLiveRegion="polite" variant="detail" ink={there ? 'good' : 'text'}>
                         {outcomes[result]}
                     </Text>
                 )}

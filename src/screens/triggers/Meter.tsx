@@ -46,7 +46,7 @@ export function Meter() {
                 <View style={[styles.level, force > threshold && styles.reached, { width: share(force) }]} />
                 <View style={[styles.threshold, { left: share(threshold) }]} />
             </View>
-            <Text aria-live="polite" variant="detail" ink={shakes > 0 ? 'good' : 'quiet'}>
+            <Text accessibilityLiveRegion="polite" variant="detail" ink={shakes > 0 ? 'good' : 'quiet'}>
                 {shakes > 0 ? SHAKE.meter.counted(shakes) : SHAKE.meter.prompt}
             </Text>
         </View>

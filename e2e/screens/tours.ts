@@ -1,0 +1,169 @@
+import { PACKAGES, TEST_PIN, WRONG_PIN } from '../../dev/phone';
+import type { Setup, Simulator } from '../fixtures';
+import type { Controls } from './controls';
+
+interface Tour {
+    setup: Setup;
+    /** `stop` waits for some words that only that state shows, then has the screen inspected. */
+    walk(sim: Simulator, ui: Controls, stop: (words: string) => Promise<void>): Promise<void>;
+}
+
+/** Between them, these reach every screen and every state of one. */
+export const TOURS: Record<string, Tour> = {
+    'a new install': {
+        setup: { fresh: true, hasFingerprint: false },
+        async walk(sim, ui, stop) {
+            for (const card of ['Your screen is for your eyes', 'with a tilt or a shake', 'so it has limits']) {
+                await stop(card);
+                await ui.tap('Next');
+            }
+            await stop('Not allowed yet');
+            await ui.tap('Grant');
+            await sim.press('Back');
+            await stop('Allow restricted settings');
+            await ui.tap('Skip');
+            await ui.tap('Skip');
+            await sim.phone(phone => phone.grant('post'));
+            await stop('Finish');
+            await ui.tap('Finish');
+            await stop('Your screen is not guarded');
+            await ui.tab('Triggers').click();
+            await stop('Off: needs permission');
+            await ui.tab('Notifications').click();
+            await stop('Notification access is needed');
+            await ui.tab('Settings').click();
+            await stop('Biometric needs a fingerprint');
+        },
+    },
+    'the guard': {
+        setup: {},
+        async walk(sim, ui, stop) {
+            await stop('Your screen is not guarded');
+            await ui.tap(/^Mode/);
+            await stop('An even, darker layer');
+            await ui.tap('Cancel');
+            await ui.tab('Patterns').click();
+            await stop('Break up text for nearby eyes');
+            await ui.tab('Dim').click();
+            await stop('Darker than the system allows');
+            await ui.slider('Intensity').press('End');
+            await ui.tap(/^Side check/);
+            await stop('New code');
+            await ui.slider('Intensity').press('Home');
+            await sim.press('Back');
+            await ui.tab('Triggers').click();
+            await stop('from your reading angle');
+            await ui.tap('Try a shake');
+            await stop('Shake back and forth');
+            await ui.tab('Home').click();
+            await ui.toggle('Screen Guard').click();
+            await stop('Your screen is guarded');
+            await ui.tap('Pause for 2 minutes');
+            await stop('Comes back by itself');
+        },
+    },
+    'cover and apps': {
+        setup: { granted: ['overlay', 'post', 'listener'] },
+        async walk(sim, ui, stop) {
+            await ui.tap(/^Cover/);
+            await stop('lie evenly');
+            await ui.radio('Reading window').click();
+            await stop('Drag to resize');
+            await ui.toggle('Full cover').click();
+            await stop('What it learns');
+            await ui.tap('No thanks');
+            await ui.tap(/^Private apps/);
+            await ui.search.focus();
+            await ui.tap('Bank');
+            await stop('Covered whenever it is in front');
+            await ui.radio('Always guard').click();
+            await stop('Your private apps are not guarded');
+            await ui.tap('Clear all rules');
+            await stop('Clear all rules?');
+            await ui.tap('Cancel');
+            await sim.press('Back');
+            await sim.press('Back');
+            await ui.tab('Notifications').click();
+            await stop('Allowed apps show as usual');
+            await ui.toggle('Hide notifications').click();
+            await stop('Hide notifications?');
+            await ui.tap('Turn on');
+            await ui.search.fill('o');
+            await stop('Always allowed');
+            await ui.search.fill('zzz');
+            await stop('No app has that name');
+        },
+    },
+    settings: {
+        setup: { settings: { app: { lastTab: 'Settings' } }, android: 11 },
+        async walk(sim, ui, stop) {
+            await stop('No lock');
+            for (const [row, words] of [
+                [/^App PIN/, 'Choose a PIN'],
+                [/^Shortcut tool/, 'The dim alone'],
+                [/^Appearance/, 'Follows your phone'],
+                [/^Reset/, 'cannot be undone'],
+            ] as const) {
+                await ui.tap(row);
+                await stop(words);
+                await ui.tap('Cancel');
+            }
+            await ui.tap('Add tile or widget');
+            await ui.tap('Add tile');
+            await stop('tap the pencil');
+            await sim.press('Back');
+            await ui.tap('About Sidelong');
+            await stop('Software only');
+            await ui.tap('Licences');
+            await ui.tap(/^@babel/);
+            await stop('Permission is hereby granted');
+        },
+    },
+    'the lock': {
+        setup: {
+            pin: TEST_PIN,
+            autoAnswer: 'cancel',
+            settings: { lock: { method: 'biometric', failedAttempts: 3 } },
+        },
+        async walk(sim, ui, stop) {
+            await ui.tap('4');
+            await stop('Use biometrics');
+            await sim.phone(phone => phone.send({ type: 'command', command: 'windowOff' }));
+            await ui.text('Unlock to leave').waitFor();
+            await ui.tap('Confirm');
+            await stop('Wrong PIN');
+            await ui.enterPin(WRONG_PIN);
+            await stop('Too many tries');
+            await ui.tap('Forgot PIN');
+            await stop('Set a new PIN');
+            await sim.phone(phone => phone.destroyKeys());
+            await ui.tap('Use biometrics');
+            await stop('Clear Sidelong’s storage');
+        },
+    },
+    faults: {
+        setup: {
+            granted: ['overlay', 'listener'],
+            hasAccelerometer: false,
+            listenerStuck: true,
+            faults: { apps: { fail: true }, storageWrite: { fail: true } },
+            settings: {
+                guard: { stopReason: 'service' },
+                appRules: { rules: { [PACKAGES.bank]: 'always' } },
+                notifications: { filterEnabled: true },
+            },
+        },
+        async walk(sim, ui, stop) {
+            await stop('would not let Sidelong keep running');
+            await ui.tab('Triggers').click();
+            await stop('could not be saved');
+            await ui.tab('Notifications').click();
+            await stop('Not connected yet');
+            await ui.text('Apps could not be listed').scrollIntoViewIfNeeded();
+            await stop('Apps could not be listed');
+            await sim.phone(phone => phone.setFault('apps', { fail: false, lagMs: 60_000 }));
+            await ui.button('Try again').first().click();
+            await stop('Finding your apps');
+        },
+    },
+};
