@@ -1,4 +1,4 @@
-import { DEFAULTS } from '../../src/storage/documents';
+import { DEFAULTS, TABS } from '../../src/storage/documents';
 import { encode } from '../../src/storage/format';
 import { newProcess, pass } from './support';
 
@@ -58,13 +58,24 @@ test('a cold tile tap evaluates no screen, navigation, animation or crypto modul
     expect(rn.AppRegistry.getAppKeys()).toContain('Sidelong');
 });
 
-test('an Activity gets the app, with the running engine and the real gradient', async () => {
-    const { rn } = await coldStart(tileTap, {}, phone => jest.spyOn(phone.rn.AppRegistry, 'registerComponent'));
+test('opened, the app renders each tab with its native components, and reveals itself', async () => {
+    jest.doMock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+    const { rn, native } = await coldStart(wake, { app: { onboardingDone: true } }, phone => {
+        jest.spyOn(phone.rn.AppRegistry, 'registerComponent');
+        phone.shell.change({ app: 'visible' });
+    });
+    const { act, fireEvent, render } = require('@testing-library/react-native/pure');
     const Root = rn.AppRegistry.registerComponent.mock.lastCall[1]();
-    const { type, props } = Root();
-    expect(type).toBe(require('../../App').App);
-    expect(props.engine.store.getState().covering).toBe(true);
-    expect(props.Gradient.name).toBe('LinearGradient');
+    const app = render(require('react').createElement(Root));
+    await act(() => pass(1000));
+    for (const name of TABS.slice(1)) {
+        fireEvent.press(app.getByRole('tab', { name }));
+        await act(() => pass(1000));
+        expect(app.getByRole('heading', { name })).toBeTruthy();
+    }
+    expect(native.SidelongPhone.revealApp).toHaveBeenCalled();
+    expect(native.SidelongPhone.log).not.toHaveBeenCalled();
+    app.unmount();
 });
 
 test('with the guard on and untouched, no timer or sensor is left running', async () => {
