@@ -5,7 +5,7 @@ import { coverReason, guardStatus } from '../../src/engine/guard/select';
 import { alphas, EVERYTHING, GUARD_ON, openPhone, shake, tiltBy } from './phones';
 
 const FULL = { granted: EVERYTHING };
-const WINDOW = { ...GUARD_ON, dim: { intensity: 50 }, cover: { shape: 'window' } };
+const WINDOW = { ...GUARD_ON, dim: { intensity: 50 }, pattern: { opacity: 10 }, cover: { shape: 'window' } };
 
 describe('the reading window', () => {
     async function drag(phone, dx, dy) {

@@ -20,7 +20,7 @@ test('a shake dims to 90 in place of the guard and its handle, which return on r
     expect(alphas(phone.state.scene)).toEqual([0.9]);
     expect(phone.state.scene).toMatchObject({ band: null, windowAlpha: 1 });
     await doubleTap(phone);
-    expect(phone.state.scene).toMatchObject({ panic: null, band: { height: 120 } });
+    expect(phone.state.scene).toMatchObject({ panic: null, band: { height: 140 } });
 });
 
 test('Fake Crash is opaque and names no app', async () => {

@@ -113,13 +113,16 @@ describe('tiles', () => {
         expect(wrong).toEqual([]);
     });
 
-    test.each(atEachDensity(['dots', 'noise']))('%s at density %d has no shape cut by an edge', (id, density) => {
-        const { size, shapes } = patternTile(id, density);
-        for (const { x, y, radius = 0, width = radius, height = radius } of shapes) {
-            expect(Math.min(x, y) - radius).toBeGreaterThanOrEqual(0);
-            expect(Math.max(x + width, y + height)).toBeLessThanOrEqual(size);
-        }
-    });
+    test.each(atEachDensity(['dots', 'noise', 'specks']))(
+        '%s at density %d has no shape cut by an edge',
+        (id, density) => {
+            const { size, shapes } = patternTile(id, density);
+            for (const { x, y, radius = 0, width = radius, height = radius } of shapes) {
+                expect(Math.min(x, y) - radius).toBeGreaterThanOrEqual(0);
+                expect(Math.max(x + width, y + height)).toBeLessThanOrEqual(size);
+            }
+        },
+    );
 
     test.each(PATTERN_IDS)('%s marks a third to a half of the screen, more finely at each density', id => {
         const tiles = [1, 2, 3, 4, 5].map(density => patternTile(id, density));

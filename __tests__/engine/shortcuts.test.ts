@@ -1,7 +1,7 @@
 import { guardStatus } from '../../src/engine/guard/select';
 import { alphas, coldPhone, GUARD_ON, openPhone } from './phones';
 
-const tool = shortcutTool => ({ app: { shortcutTool }, dim: { intensity: 50 } });
+const tool = shortcutTool => ({ app: { shortcutTool }, dim: { intensity: 50 }, pattern: { opacity: 10 } });
 
 describe.each(['tapTile', 'tapWidget'])('%s', tap => {
     test.each([

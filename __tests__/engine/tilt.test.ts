@@ -4,8 +4,11 @@ import { triggerStatus } from '../../src/engine/triggers/select';
 import { actionsOf, alphas, openPhone, tiltBy } from './phones';
 
 async function shielded({ tilt, ...settings } = {}, options = {}) {
-    const dim = { intensity: 30 };
-    const phone = await openPhone({ tilt: { enabled: true, baselinePitch: 40, ...tilt }, dim, ...settings }, options);
+    const layers = { dim: { intensity: 30 }, pattern: { opacity: 10 } };
+    const phone = await openPhone(
+        { tilt: { enabled: true, baselinePitch: 40, ...tilt }, ...layers, ...settings },
+        options,
+    );
     phone.openApp(PACKAGES.messages);
     await phone.advance(1500);
     return phone;

@@ -75,15 +75,15 @@ const SCHEMAS = {
         /** Set while the service starts. Found at launch, it means that the start may have crashed the process. */
         startUnconfirmed: flag,
     }),
-    dim: v.object({ intensity: whole(RANGES.intensity, 62), tint: oneOf(TINTS, 'black') }),
+    dim: v.object({ intensity: whole(RANGES.intensity, 63), tint: oneOf(TINTS, 'black') }),
     pattern: v.object({
         patternId: oneOf(PATTERN_IDS, 'noise'),
         density: whole(RANGES.density, 3),
-        opacity: whole(RANGES.opacity, 10),
+        opacity: whole(RANGES.opacity, 8),
     }),
     cover: v.object({
         shape: oneOf(COVER_SHAPES, 'whole'),
-        bandHeight: whole(RANGES.bandHeight, 120),
+        bandHeight: whole(RANGES.bandHeight, 140),
         /** 0 at the top and 1 at the bottom, so that it holds through rotation. */
         bandPosition: v.fallback(between(0, 1), 0.5),
         handleEdge: oneOf(EDGES, 'right'),

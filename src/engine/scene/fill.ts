@@ -9,8 +9,8 @@ export const TINT_COLORS: Record<Tint, string> = { black: '#000000', warm: '#1a0
 
 /** Black marks do almost nothing over dark apps. */
 const DARK_MARK = '#545454';
-const SURROUND_MARKS = { light: '#666666', dark: '#a0a0a0' };
-const SURROUND_DENSITY = 3;
+const SURROUND_MARKS = { light: '#4d4d4d', dark: '#666666' };
+const SURROUND_DENSITY = 4;
 
 /** What to draw, in percent. */
 export interface Layers {
@@ -48,7 +48,10 @@ export function layersFill({ dim, tint, pattern }: Layers, canvas: Canvas): Fill
         pattern:
             pattern &&
             placed(
-                patternTile(pattern.patternId, pattern.density),
+                patternTile(
+                    canvas.dark && pattern.patternId === 'noise' ? 'specks' : pattern.patternId,
+                    pattern.density,
+                ),
                 paint(canvas.dark ? DARK_MARK : color, (dim + pattern.opacity) / 100, canvas),
                 canvas,
             ),
@@ -60,6 +63,6 @@ export function surroundFill(canvas: Canvas): Fill {
     const mark = paint(SURROUND_MARKS[canvas.dark ? 'dark' : 'light'], 1, canvas);
     return {
         ground: paint(TINT_COLORS.black, 1, canvas),
-        pattern: canvas.cap < MAX_ALPHA ? placed(patternTile('noise', SURROUND_DENSITY), mark, canvas) : null,
+        pattern: canvas.cap < MAX_ALPHA ? placed(patternTile('specks', SURROUND_DENSITY), mark, canvas) : null,
     };
 }
