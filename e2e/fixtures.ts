@@ -4,14 +4,16 @@ import { type Simulator, simulatorOn } from './support/simulator';
 export { expect };
 export type { Setup, Simulator } from './support/simulator';
 
+/** What React's development build and Vite's dev server say to every page. */
+const GREETINGS = /Download the React DevTools|^\[vite\] connect/;
+
 /** Every test fails on console noise, a request to another host or a breach of the ports' contracts. */
 export const test = base.extend<{ sim: Simulator }>({
     sim: async ({ page, baseURL }, provide) => {
         const noise: string[] = [];
         page.on('pageerror', error => noise.push(`uncaught: ${error.stack}`));
         page.on('console', message => {
-            // React's development build greets every page with this.
-            if (!message.text().includes('Download the React DevTools')) {
+            if (!GREETINGS.test(message.text())) {
                 noise.push(`console.${message.type()}: ${message.text()}`);
             }
         });

@@ -27,7 +27,7 @@ const STEPS: Step[] = [
     },
     {
         title: 'Turn it off from the shade',
-        how: 'Click the phone’s status bar, then Off on Sidelong’s notification.',
+        how: 'Click the phone’s status bar, then Off on Sidelong’s notification. It shows only if you let Sidelong post.',
         isDone: (state, before) => state.shadeOpen && before.scene !== null && state.scene === null,
     },
     {

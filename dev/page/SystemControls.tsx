@@ -53,7 +53,7 @@ export function SystemControls() {
                 <PhoneSwitch
                     name="restricted"
                     label="Restricted settings"
-                    hint="Android 16 refuses a sideloaded app special access"
+                    hint="As for a sideloaded app on Android 16"
                 />
             </Group>
             <Group title="Security">

@@ -5,6 +5,7 @@ import type { Handle, Host, PanicFace } from '../../src/engine/scene/types';
 import { displaySize, touchFate, visibleScene } from '../phone/rules';
 import { phone, usePhone } from '../simulator';
 import { MoveVertical, X } from '../ui/icons';
+import { keepFocus } from './textFields';
 
 const HANDLE_MOVES: HandleMove[] = ['up', 'down', 'swap'];
 
@@ -19,7 +20,7 @@ function locate({ nativeEvent, timeStamp }: PointerEvent): Partial<Touch> {
     return { x, y, t: timeStamp, onClose: Boolean(under?.closest('.crash button')) };
 }
 
-/** Forwards the first finger, as the native windows do. A second finger cancels it. */
+/** As the native windows do, forwards the first finger and takes no focus. A second finger cancels it. */
 function forwardTouches(send: (phase: Touch['phase'], at: Partial<Touch>) => void) {
     const whileDown = (phase: Touch['phase']) => (event: PointerEvent) => {
         if (event.currentTarget.hasPointerCapture(event.pointerId)) {
@@ -33,6 +34,7 @@ function forwardTouches(send: (phase: Touch['phase'], at: Partial<Touch>) => voi
             }
             send(event.isPrimary ? 'down' : 'cancel', locate(event));
         },
+        onMouseDown: keepFocus,
         onPointerMove: whileDown('move'),
         onPointerUp: whileDown('up'),
         onPointerCancel: whileDown('cancel'),

@@ -1,9 +1,8 @@
 .workbench {
     display: grid;
-    grid-template: 'brand stage panel' auto 'guide stage panel' auto 'readout stage panel' 1fr / 300px minmax(
-            0,
-            1fr
-        ) 380px;
+    grid-template:
+        'brand stage panel' auto 'guide stage panel' auto 'readout stage panel' 1fr / 300px minmax(0, 1fr)
+        380px;
     gap: 20px 28px;
     max-width: 1720px;
     min-height: 100dvh;
@@ -202,10 +201,9 @@
 
 @media (width < 1120px) {
     .workbench {
-        grid-template: 'stage brand' auto 'stage guide' auto 'stage panel' auto 'stage readout' 1fr / minmax(
-                0,
-                1fr
-            ) 360px;
+        grid-template:
+            'stage brand' auto 'stage guide' auto 'stage panel' auto 'stage readout' 1fr / minmax(0, 1fr)
+            360px;
         padding-inline: 20px;
     }
 

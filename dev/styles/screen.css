@@ -3,7 +3,6 @@
     position: relative;
     overflow: clip;
     border-radius: 28px;
-    background: var(--wallpaper);
     container-type: size;
     user-select: none;
 
@@ -110,6 +109,7 @@
 .apps {
     display: flex;
     flex-direction: column;
+    background: var(--wallpaper);
 }
 
 .desktop {
@@ -123,6 +123,7 @@
 
 .big-clock {
     display: grid;
+    align-content: center;
 
     .time {
         font-size: 60px;
@@ -163,6 +164,7 @@
 
 .app-grid {
     display: grid;
+    align-content: space-evenly;
     grid-template-columns: repeat(4, 1fr);
     gap: 16px 0;
     padding: 0 6px;

@@ -226,12 +226,26 @@
     padding: var(--top) 0 0;
 
     .dialog {
-        padding-bottom: calc(var(--bottom) + 4px);
+        padding-bottom: 4px;
+        border-bottom: var(--bottom) solid transparent;
         border-radius: 28px 28px 0 0;
     }
 }
 
 @container (orientation: landscape) {
+    .dialog {
+        gap: 4px;
+        padding-top: 12px;
+    }
+
+    .dialog > img {
+        display: none;
+    }
+
+    .dialog .pin-pad button {
+        height: 32px;
+    }
+
     .shade {
         grid-template: minmax(0, 1fr) / 1fr 1fr;
     }

@@ -1,0 +1,48 @@
+import { join } from 'node:path';
+import { expect, test as base } from './fixtures';
+import { measureAlpha } from './support/pixels';
+import { appButton, guardSwitch, sendMessage, tapAction } from './support/steps';
+
+/** The other tests load a bundle. This one meets the dev server with an empty cache, as a fresh clone does. */
+const test = base.extend({
+    baseURL: async ({ browserName }, provide, info) => {
+        const { createServer } = await import('vite');
+        const server = await createServer({
+            configFile: join(__dirname, '../vite.config.mts'),
+            cacheDir: info.outputPath('node_modules', browserName),
+            logLevel: 'error',
+            server: { port: 0, watch: null },
+        });
+        await server.listen();
+        await provide(new URL(server.resolvedUrls!.local[0]!).origin);
+        await server.close();
+    },
+});
+
+test('a new user grants the permission, types under the guard and turns it off from the shade', async ({ sim }) => {
+    test.slow();
+    await sim.start({ fresh: true });
+    for (let card = 0; card < 3; card++) {
+        await appButton(sim, 'Next').click();
+    }
+    await appButton(sim, 'Grant').click();
+    await sim.allowInSettings();
+    await appButton(sim, 'Next').click();
+    await appButton(sim, 'Skip').click();
+    await appButton(sim, 'Grant').click();
+    await sim.prompt.getByRole('button', { name: 'Allow', exact: true }).click();
+    await appButton(sim, 'Finish').click();
+
+    await guardSwitch(sim).click();
+    await sim.open('Messages');
+    await sendMessage(sim, 'hi');
+    await sim.page.keyboard.type('See you at <b>8</b>\n');
+    await expect(sim.window('Messages').getByRole('listitem').last()).toHaveText('See you at <b>8</b>');
+    const { least, most } = await measureAlpha(sim);
+    expect(least).toBeGreaterThan(0.5);
+    expect(most).toBeGreaterThan(least);
+
+    await tapAction(sim, 'Off');
+    await expect(sim.overlay).toBeHidden();
+    await expect(sim.page.getByRole('region', { name: 'Try it' }).getByLabel('Done')).toHaveCount(4);
+});
