@@ -137,6 +137,13 @@ describe('coming back', () => {
         expect(phone.state).toMatchObject({ scene: null, sensorRate: 50, notice: { body: 'Shake to Panic is armed' } });
     });
 
+    test("a crash on the user's own tap is not repeated by opening the app", async () => {
+        const phone = await openPhone({}, { serviceCrashes: true });
+        await phone.act(() => phone.app.guard.setOn(true));
+        await phone.act(() => phone.openApp());
+        expectStopped(phone, 'service');
+    });
+
     test('a start that crashed the process is not repeated until the user asks', async () => {
         const options = { granted: ['overlay', 'post', 'listener'], serviceCrashes: true };
         const phone = coldPhone({ ...GUARD_ON, tilt: { enabled: true } }, options);

@@ -17,10 +17,12 @@ const CLEAR: Fill = { ground: { color: '#000000', alpha: 0 }, pattern: null };
 /** `canPost` is part of it so that the notification is posted again once Android will show it. */
 type WantedService = { notice: ServiceNotice; canPost: boolean } | null;
 
+const startPending = (state: State) => !state.serviceRunning && serviceNotice(state) !== null;
+
 /** From the background, Android 15 starts a service only for an app with a window up, so a clear one stands in. */
 function wantedScene(state: State): Scene | null {
-    const starting = !state.serviceRunning && state.phone.app !== 'visible' && inUse(state.phone);
-    return buildScene(state) ?? (starting && serviceNotice(state) ? wholeScene(state, CLEAR) : null);
+    const inBackground = state.phone.app !== 'visible' && inUse(state.phone);
+    return buildScene(state) ?? (inBackground && startPending(state) ? wholeScene(state, CLEAR) : null);
 }
 
 function wantedService(state: State): WantedService {
@@ -71,10 +73,9 @@ export function createReconciler(core: Core, guard: Guard, sensing: Sensing) {
         if (get().serviceRunning) {
             return ports.service.run(wanted.notice);
         }
-        const marked = keeper.save('guard', { startUnconfirmed: true });
-        // A refused start can crash the process. A restore that nobody asked for must not do so again and again.
+        // A refused start can crash the process. Unless that is on record first, a restore would repeat it.
         if (restoring) {
-            await marked;
+            await keeper.sync();
         }
         try {
             await ports.service.run(wanted.notice);
@@ -82,8 +83,6 @@ export function createReconciler(core: Core, guard: Guard, sensing: Sensing) {
         } catch (error) {
             halt('service', error);
             return 'refused';
-        } finally {
-            keeper.save('guard', { startUnconfirmed: false });
         }
     }
 
@@ -101,6 +100,10 @@ export function createReconciler(core: Core, guard: Guard, sensing: Sensing) {
         queued = false;
         if (!get().phone.canOverlay && switchedMode(get()) !== null) {
             guard.stop('permission');
+        }
+        const startUnconfirmed = startPending(get());
+        if (startUnconfirmed !== get().settings.guard.startUnconfirmed) {
+            keeper.save('guard', { startUnconfirmed });
         }
         sensor.follow(sensorRate(get()));
         frontWindow.follow(wantsFrontWindow(get()));
