@@ -1,23 +1,10 @@
-import { join } from 'node:path';
 import { expect, test as base } from './fixtures';
+import { withDevServer } from './support/devServer';
 import { measureAlpha } from './support/pixels';
 import { appButton, guardSwitch, sendMessage, tapAction } from './support/steps';
 
-/** The other tests load a bundle. This one meets the dev server with an empty cache, as a fresh clone does. */
-const test = base.extend({
-    baseURL: async ({ browserName }, provide, info) => {
-        const { createServer } = await import('vite');
-        const server = await createServer({
-            configFile: join(__dirname, '../vite.config.mts'),
-            cacheDir: info.outputPath('node_modules', browserName),
-            logLevel: 'error',
-            server: { port: 0, watch: null },
-        });
-        await server.listen();
-        await provide(new URL(server.resolvedUrls!.local[0]!).origin);
-        await server.close();
-    },
-});
+/** The other tests load a bundle. This one meets the dev server, as a newcomer does. */
+const test = base.extend({ baseURL: ({}, provide) => withDevServer(provide) });
 
 test('a new user grants the permission, types under the guard and turns it off from the shade', async ({ sim }) => {
     test.slow();

@@ -7,6 +7,9 @@ export type { Setup, Simulator } from './support/simulator';
 /** What React's development build and Vite's dev server say to every page. */
 const GREETINGS = /Download the React DevTools|^\[vite\] connect/;
 
+/** The engine logs what it catches. A stand-in's failure is a plain Error, so these kinds are bugs. */
+const BUGS = /^(Type|Reference|Range)Error/;
+
 /** Every test fails on console noise, a request to another host or a breach of the ports' contracts. */
 export const test = base.extend<{ sim: Simulator }>({
     sim: async ({ page, baseURL }, provide) => {
@@ -24,7 +27,10 @@ export const test = base.extend<{ sim: Simulator }>({
             }
         });
         await provide(simulatorOn(page));
-        const misuse = await page.evaluate(() => window.phone?.state.misuse ?? []);
-        expect([...noise, ...misuse]).toEqual([]);
+        const { misuse, logged } = await page.evaluate(() => ({
+            misuse: window.phone?.state.misuse ?? [],
+            logged: window.phone?.state.errors.map(String) ?? [],
+        }));
+        expect([...noise, ...misuse, ...logged.filter(error => BUGS.test(error))]).toEqual([]);
     },
 });

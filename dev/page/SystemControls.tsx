@@ -67,7 +67,7 @@ export function SystemControls() {
                     on={hasFingerprint}
                     onChange={on => phone.setSecurity({ hasFingerprint: on })}
                 />
-                <PhoneSwitch name="bankHidesOverlays" label="Bank hides overlays" />
+                <PhoneSwitch name="bankHidesOverlays" label="Bank hides overlays" hint="Not possible on Android 11" />
             </Group>
         </>
     );

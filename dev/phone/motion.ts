@@ -5,6 +5,9 @@ import type { Device } from './device';
 import type { AppProcess } from './process';
 import { appState } from './rules';
 
+/** Older samples are lost, so that a computer waking from sleep has no hours of them to catch up on. */
+const BACKLOG_MS = 10_000;
+
 /** A sleeping phone sends no samples, and a background app gets none without its service. */
 function deliver({ state, process }: Device, sample: SensorSample) {
     if (state.screenOn && (state.notice || appState(state) === 'visible')) {
@@ -28,7 +31,7 @@ function stream(process: AppProcess, hz: SensorRate, onError: (error: unknown) =
                 onError('Sensor accelerometer is not available');
                 return;
             }
-            sampleAt(Math.max(at + 1000 / hz, timeline.skippedUntil));
+            sampleAt(Math.max(at + 1000 / hz, timeline.skippedUntil, timeline.now() - BACKLOG_MS));
             const still = gravity(pitch, roll, rotation);
             const { x, y, z } = device.movement?.(at, still) ?? still;
             deliver(device, { x, y, z, t: at - device.bootedAt });

@@ -45,7 +45,7 @@ export function visibleScene(state: PhoneState): Scene | null {
         state.keyguard ||
         state.front === PACKAGES.settings ||
         state.prompt?.kind === 'post' ||
-        (state.front === PACKAGES.bank && state.bankHidesOverlays);
+        (state.front === PACKAGES.bank && state.bankHidesOverlays && state.android === 16);
     return state.scene?.host === 'overlay' && hidden ? null : state.scene;
 }
 

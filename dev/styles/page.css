@@ -118,6 +118,16 @@
         0 24px 48px -16px #0d0f1266;
     transition: transform 0.2s ease-out;
 
+    /* Hides the bright fringe that a covered app leaves at the screen's rounded corners. */
+    &::after {
+        content: '';
+        position: absolute;
+        inset: 8px;
+        border: 2px solid #050608;
+        border-radius: 32px;
+        pointer-events: none;
+    }
+
     &[data-moving='shake'] {
         animation: shake 0.222s ease-in-out infinite;
     }
