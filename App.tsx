@@ -3,6 +3,7 @@ import { BackHandler, StatusBar as NativeStatusBar, type StatusBarProps } from '
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { type BackButton, type Host, HostContext } from './src/context/host';
+import { MotionProvider } from './src/context/motion';
 import type { State } from './src/engine/state';
 import { useEngineState } from './src/hooks/useEngine';
 import { Gate } from './src/navigation/Gate';
@@ -23,7 +24,9 @@ function Screens({ StatusBar }: ScreensProps) {
         scheme && (
             <SchemeContext value={scheme}>
                 <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
-                <Gate />
+                <MotionProvider>
+                    <Gate />
+                </MotionProvider>
             </SchemeContext>
         )
     );

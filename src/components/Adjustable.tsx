@@ -1,4 +1,5 @@
 import { View, type ViewProps } from 'react-native';
+import { useShown } from '../context/shown';
 import type { Range } from '../storage/documents';
 
 const KEY_STEPS: Record<string, number> = {
@@ -48,7 +49,7 @@ export function Adjustable({ label, range, value, valueText, onChange, ...rest }
             {...rest}
             {...keys}
             accessible
-            tabIndex={0}
+            tabIndex={useShown() ? 0 : -1}
             role="slider"
             aria-label={label}
             aria-valuemin={range.min}

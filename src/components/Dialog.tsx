@@ -20,37 +20,39 @@ export function Dialog({ title, confirm, children }: DialogProps) {
     const { goBack } = useNavigation();
     return (
         <View role="dialog" aria-modal aria-label={title} style={[styles.scrim, useSafePadding()]}>
-            <ScrollView contentContainerStyle={[styles.centre, { padding: cramped ? SPACE.sm : SPACE.xl }]}>
-                <Pressable aria-hidden tabIndex={-1} onPress={goBack} style={StyleSheet.absoluteFill} />
-                <View collapsable={false} style={styles.card}>
+            <Pressable aria-hidden tabIndex={-1} onPress={goBack} style={StyleSheet.absoluteFill} />
+            <View style={[styles.card, cramped && styles.wide]}>
+                <ScrollView style={styles.scroll} contentContainerStyle={styles.body}>
                     <Text role="heading" variant="subtitle">
                         {title}
                     </Text>
                     {children}
-                    <View style={styles.buttons}>
-                        <Button kind="plain" label={COMMON.cancel} onPress={goBack} />
-                        {confirm && <Button {...confirm} style={styles.confirm} />}
-                    </View>
+                </ScrollView>
+                <View style={styles.buttons}>
+                    <Button kind="plain" label={COMMON.cancel} onPress={goBack} />
+                    {confirm && <Button {...confirm} style={styles.confirm} />}
                 </View>
-            </ScrollView>
+            </View>
         </View>
     );
 }
 
 const useStyles = themed(palette => ({
-    scrim: { flex: 1, backgroundColor: palette.scrim },
-    centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+    scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: palette.scrim },
     card: {
-        width: '100%',
-        maxWidth: 400,
-        gap: SPACE.md,
-        padding: 20,
-        paddingBottom: SPACE.lg,
+        width: '86%',
+        maxWidth: 440,
+        flexShrink: 1,
+        marginVertical: SPACE.sm,
+        overflow: 'hidden',
         borderWidth: 1,
         borderRadius: 20,
         borderColor: palette.line,
         backgroundColor: palette.surface,
     },
-    buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACE.sm },
+    wide: { width: '95%', maxWidth: 560 },
+    scroll: { flexGrow: 0 },
+    body: { gap: SPACE.md, padding: 20, paddingBottom: SPACE.xs },
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACE.sm, padding: SPACE.md },
     confirm: { minWidth: 96 },
 }));

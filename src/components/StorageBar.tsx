@@ -40,5 +40,5 @@ const useStyles = themed(palette => ({
         borderColor: palette.alert,
         backgroundColor: palette.wash.alert,
     },
-    words: { flexGrow: 1, flexBasis: 180 },
+    words: { flexGrow: 1, flexBasis: 170, paddingVertical: SPACE.xs, paddingRight: SPACE.xs },
 }));

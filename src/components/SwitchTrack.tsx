@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
+import { useReducedMotion } from '../context/motion';
 import { RADIUS, themed } from '../theme';
 
 const SIZES = { regular: { width: 48, thumb: 20, padding: 4 }, large: { width: 96, thumb: 42, padding: 6 } };

@@ -1,4 +1,5 @@
 import { Pressable, type PressableProps, type Role, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { useShown } from '../context/shown';
 import { useEngine } from '../hooks/useEngine';
 import { TARGET } from '../theme';
 
@@ -12,6 +13,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 /** Under every control: it needs a role and a label, fits a thumb and shows that it is pressed. */
 export function Touchable({ label, style, onPress, ...rest }: TouchableProps) {
     const engine = useEngine();
+    const shown = useShown();
     function press() {
         if (rest.role === 'switch' || rest.role === 'radio') {
             engine.haptic();
@@ -22,6 +24,8 @@ export function Touchable({ label, style, onPress, ...rest }: TouchableProps) {
         <Pressable
             {...rest}
             aria-label={label}
+            // Keeps a keyboard out of the screen behind a dialog.
+            tabIndex={shown ? undefined : -1}
             onPress={press}
             style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
         />

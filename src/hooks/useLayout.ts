@@ -6,8 +6,7 @@ const CRAMPED_WIDTH = 300;
 
 export function useLayout() {
     const { width, height, fontScale } = useWindowDimensions();
-    const room = Math.min(width, height) / fontScale;
-    return { landscape: width > height, room, cramped: room < CRAMPED_WIDTH };
+    return { landscape: width > height, cramped: Math.min(width, height) / fontScale < CRAMPED_WIDTH };
 }
 
 /** A view's size, and the `onLayout` that measures it. A hidden view keeps the size it last had. */

@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useCallback, useContext, useMemo } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '../context/motion';
 import { trackShown } from '../context/shown';
 import { useBack } from '../hooks/useBack';
 import { useEngineState } from '../hooks/useEngine';

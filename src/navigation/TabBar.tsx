@@ -10,7 +10,7 @@ import { RADIUS, SPACE, themed } from '../theme';
 const GLYPHS = { Home: Shield, Dim: SunDim, Patterns: Grid3x3, Triggers: Zap, Notifications: BellOff, Settings };
 
 /** The dp that the six labels take at normal size, and that everything else in the bar needs. */
-const WIDTHS = { stacked: { labels: 220, rest: 110 }, inline: { labels: 255, rest: 340 } };
+const WIDTHS = { stacked: { labels: 220, rest: 110 }, inline: { labels: 255, rest: 300 } };
 
 /** Each tab is as wide as its label needs, and labels grow only as far as all six still fit. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
@@ -36,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                         aria-selected={selected}
                         onPress={() => navigation.navigate(tab)}
                         style={[styles.tab, inline && styles.inline]}>
-                        <View style={[styles.pill, selected && styles.selected]}>
+                        <View style={[styles.pill, inline && styles.narrow, selected && styles.selected]}>
                             <Icon glyph={GLYPHS[tab]} ink={ink} size={21} />
                         </View>
                         <Text variant="tab" ink={ink} maxFontSizeMultiplier={Math.max(1, (width - rest) / labels)}>
@@ -61,5 +61,6 @@ const useStyles = themed(palette => ({
         borderRadius: RADIUS.card,
         backgroundColor: palette.surface,
     },
+    narrow: { width: 34 },
     selected: { backgroundColor: palette.wash.brand },
 }));

@@ -13,6 +13,8 @@ const dark = {
     scrim: '#000000B3',
     /** The ground for text of each tone. Each pair keeps a contrast of 4.5. */
     wash: { brand: '#202F47', good: '#1D302A', caution: '#302A1F', alert: '#352326', quiet: '#262A32' },
+    /** For gauges: shapes need less contrast than text, so they can be told apart more easily. */
+    zone: { good: '#54C28A', caution: '#E8B04F', alert: '#F2726F' },
 };
 
 const light: Palette = {
@@ -29,6 +31,7 @@ const light: Palette = {
     alert: '#C23A2B',
     scrim: '#0D0F1280',
     wash: { brand: '#E1EDFC', good: '#E2F3E9', caution: '#FCF1DC', alert: '#FDEEEC', quiet: '#ECEEF2' },
+    zone: { good: '#1F9D57', caution: '#C98500', alert: '#E5594B' },
 };
 
 export type Palette = typeof dark;

@@ -9,6 +9,8 @@ import { COVER } from '../../constants/cover';
 import { HOME } from '../../constants/guard';
 import { countApps, privateAppsExposed } from '../../engine/cover/select';
 import { coverReason } from '../../engine/guard/select';
+import { buildScene } from '../../engine/scene/build';
+import { inUse } from '../../engine/state';
 import { useEngineState } from '../../hooks/useEngine';
 import { useStack } from '../../navigation/routes';
 import { FullCoverNotice } from '../cover/FullCoverNotice';
@@ -18,8 +20,9 @@ import { StatusCard } from './StatusCard';
 
 export function HomeScreen() {
     const { navigate } = useStack();
-    const { reason, running, exposed, cover } = useEngineState(state => ({
+    const { reason, blank, running, exposed, cover } = useEngineState(state => ({
         reason: coverReason(state),
+        blank: coverReason(state) === 'guard' && inUse(state.phone) && buildScene(state) === null,
         running: state.serviceRunning,
         exposed: privateAppsExposed(state),
         cover: COVER.summary(COVER.shapes[state.settings.cover.shape], countApps(state, 'always')),
@@ -27,7 +30,7 @@ export function HomeScreen() {
     return (
         <Page
             title={COMMON.appName}
-            subtitle={HOME.reasons[reason]}
+            subtitle={HOME.reasons[blank ? 'off' : reason]}
             lead={
                 <>
                     <StopNotice />
@@ -35,7 +38,7 @@ export function HomeScreen() {
                     <GuardCard />
                 </>
             }>
-            <NothingShownNotice />
+            {blank && <NothingShownNotice />}
             {exposed && <FullCoverNotice />}
             {running && <PermissionNotice permission="post" reason={HOME.cannotPost} />}
             <Preview focus="guard" />

@@ -2,8 +2,6 @@ import { Notice } from '../../components/Notice';
 import { COMMON } from '../../constants/common';
 import { HOME } from '../../constants/guard';
 import { STOP_MESSAGES } from '../../constants/shell';
-import { coverReason } from '../../engine/guard/select';
-import { buildScene } from '../../engine/scene/build';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
 import { useStack } from '../../navigation/routes';
 
@@ -21,9 +19,6 @@ export function StopNotice() {
 
 export function NothingShownNotice() {
     const { navigate } = useStack();
-    const blank = useEngineState(
-        state => state.settings.dim.intensity === 0 && coverReason(state) === 'guard' && buildScene(state) === null,
-    );
     const { action, ...words } = HOME.nothingShown;
-    return blank && <Notice {...words} actions={[{ label: action, onPress: () => navigate('Dim') }]} />;
+    return <Notice {...words} actions={[{ label: action, onPress: () => navigate('Dim') }]} />;
 }

@@ -14,7 +14,7 @@ const GLYPHS = { biometric: FingerprintPattern, device: Smartphone };
 /** Nothing takes Back from the PIN pad, so Android leaves the app. */
 export function LockScreen() {
     const { lock } = useEngine();
-    const { method, pending, storeFailed, result, prompt, submit } = useUnlock();
+    const { method, pending, storeFailed, result, prompt, retry, submit } = useUnlock();
     const [forgot, setForgot] = useState(false);
     const backToPad = useCallback(() => {
         lock.abandonPinChange();
@@ -32,7 +32,7 @@ export function LockScreen() {
             subtitle={pending ? LOCK.pending[pending] : LOCK.subtitle}
             result={result}
             onSubmit={submit}>
-            {storeFailed && <Button kind="plain" label={COMMON.retry} onPress={lock.refresh} />}
+            {storeFailed && <Button kind="plain" label={COMMON.retry} onPress={retry} />}
             {method && <Button kind="plain" icon={GLYPHS[method]} label={LOCK.use[method]} onPress={prompt} />}
             <Button kind="plain" label={LOCK.forgot} onPress={() => setForgot(true)} />
             {pending && <Button kind="plain" label={COMMON.cancel} onPress={lock.dropPending} />}

@@ -37,6 +37,7 @@ export function useUnlock() {
         storeFailed,
         prompt,
         result: storeFailed && result === 'ok' ? 'error' : result,
+        retry: () => lock.refresh().then(() => setResult('ok')),
         submit: (pin: string) => lock.unlock(pin).then(setResult),
     };
 }

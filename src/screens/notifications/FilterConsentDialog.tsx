@@ -18,12 +18,12 @@ export function FilterConsentDialog({ navigation }: ScreenProps<'FilterConsent'>
     const words = FILTER.consent;
     return (
         <Dialog title={words.title} confirm={{ label: words.confirm, onPress: turnOn }}>
+            {refused && <PermissionNotice permission="post" reason={FILTER.needsPost} />}
             <Text>{`${words.scope(allowed)} ${words.fates[mode]}`}</Text>
             <Hint>{words.spared}</Hint>
             <Text variant="detail" ink="caution">
                 {words.caution}
             </Text>
-            {refused && <PermissionNotice permission="post" reason={FILTER.needsPost} />}
         </Dialog>
     );
 }

@@ -63,8 +63,8 @@ export function ResetDialog() {
         <Dialog
             title={title}
             confirm={{ kind: 'danger', label: confirm, disabled: stage === 'resetting', onPress: reset }}>
-            <Text ink="quiet">{body}</Text>
             {stage === 'failed' && <Notice tone="alert" title={failed} />}
+            <Text ink="quiet">{body}</Text>
         </Dialog>
     );
 }

@@ -37,16 +37,16 @@ export function Dial({ triggerAt, releaseAt, reach, offset, hold }: DialProps) {
         <Path
             {...zone}
             d={arc(side * (triggerAt + GAP), side * END)}
-            {...(reached ? { stroke: palette.alert } : { stroke: palette.quiet, strokeDasharray: [2, 5] })}
+            {...(reached ? { stroke: palette.zone.alert } : { stroke: palette.quiet, strokeDasharray: [2, 5] })}
         />
     );
     return (
         <Svg {...DIAL}>
             {far(-1, reach.lower)}
             {far(1, reach.raise)}
-            <Path {...zone} d={arc(-releaseAt - GAP, GAP - triggerAt)} stroke={palette.caution} />
-            <Path {...zone} d={arc(releaseAt + GAP, triggerAt - GAP)} stroke={palette.caution} />
-            <Path {...zone} d={arc(GAP - releaseAt, releaseAt - GAP)} stroke={palette.good} />
+            <Path {...zone} d={arc(-releaseAt - GAP, GAP - triggerAt)} stroke={palette.zone.caution} />
+            <Path {...zone} d={arc(releaseAt + GAP, triggerAt - GAP)} stroke={palette.zone.caution} />
+            <Path {...zone} d={arc(GAP - releaseAt, releaseAt - GAP)} stroke={palette.zone.good} />
             <Path {...zone} d={arc(-END, END, HOLD_RING)} stroke={palette.raised} strokeWidth={4} />
             {hold > 0 && (
                 <Path

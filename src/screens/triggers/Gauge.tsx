@@ -7,7 +7,7 @@ import { TILT } from '../../constants/triggers';
 import { reachable, RELEASE_GAP_DEG } from '../../engine/motion/tilt';
 import type { TiltGauge } from '../../engine/triggers/sensing';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
-import { RADIUS, SPACE, type Tone, usePalette } from '../../theme';
+import { type Palette, RADIUS, SPACE, usePalette } from '../../theme';
 import { Dial, DIAL } from './Dial';
 
 const EITHER_WAY = { lower: true, raise: true };
@@ -20,14 +20,14 @@ function captionOf(reading: TiltGauge | null, tilted: boolean) {
 }
 
 interface ZoneKeyProps {
-    tone: Tone;
+    tone: keyof Palette['zone'];
     text: string;
 }
 
 function ZoneKey({ tone, text }: ZoneKeyProps) {
     return (
         <View style={styles.key}>
-            <View style={[styles.dot, { backgroundColor: usePalette()[tone] }]} />
+            <View style={[styles.dot, { backgroundColor: usePalette().zone[tone] }]} />
             <Text variant="detail" ink="quiet" style={styles.keyText}>
                 {text}
             </Text>

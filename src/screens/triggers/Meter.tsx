@@ -60,6 +60,6 @@ const useStyles = themed(palette => ({
     peak: { width: 10, height: 10, borderRadius: RADIUS.round, backgroundColor: palette.line },
     track: { height: 10, borderRadius: RADIUS.round, backgroundColor: palette.line },
     level: { height: '100%', borderRadius: RADIUS.round, backgroundColor: palette.brand },
-    reached: { backgroundColor: palette.good },
+    reached: { backgroundColor: palette.zone.good },
     threshold: { position: 'absolute', top: -4, bottom: -4, width: 2, backgroundColor: palette.text },
 }));
