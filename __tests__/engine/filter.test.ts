@@ -38,7 +38,7 @@ test('turning it on leaves what is in the shade', async () => {
 });
 
 describe('always allowed', () => {
-    const ALERTS = 'com.google.android.cellbroadcastreceiver';
+    const ALERTS = 'com.example.cellbroadcastreceiver';
     test.each([
         ['the system', PACKAGES.system, {}],
         ['Settings', PACKAGES.settings, {}],
@@ -46,6 +46,7 @@ describe('always allowed', () => {
         ['the dialer', PACKAGES.dialer, {}],
         ['Sidelong', PACKAGES.sidelong, {}],
         ['emergency alerts', ALERTS, { app: { ...appFacts(ALERTS), preinstalled: true, launchable: true } }],
+        ['emergency alerts that cannot be looked up', 'com.google.android.cellbroadcastreceiver', {}],
         ['a call in any app', PACKAGES.messages, { category: 'call' }],
         ['a call by its style', PACKAGES.messages, { callStyle: true }],
         ['an alarm', PACKAGES.clock, { category: 'alarm' }],

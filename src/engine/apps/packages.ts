@@ -9,6 +9,10 @@ const CORE_PACKAGES = new Set([
     'com.android.settings',
     'com.android.phone',
     'com.android.server.telecom',
+    // Emergency alerts go by name too, because Android may not let Sidelong look their packages up.
+    'com.android.cellbroadcastreceiver',
+    'com.android.cellbroadcastreceiver.module',
+    'com.google.android.cellbroadcastreceiver',
 ]);
 
 const EMERGENCY_ALERTS = /\.(cellbroadcast\w*|safetyhub|emergency)(\.|$)/;
