@@ -1,5 +1,6 @@
 import type { Locator } from '@playwright/test';
 import type { Simulator } from '../fixtures';
+import { enterPin } from '../support/steps';
 
 type Name = string | RegExp;
 
@@ -22,11 +23,7 @@ export function controlsOf(sim: Simulator) {
         /** A part with no role, on the screen in front. */
         part: (id: string) => sim.app.locator(`[data-testid="${id}"]:not([aria-hidden="true"] *)`),
         tap: (name: Name) => button(name).click(),
-        async enterPin(pin: string) {
-            for (const key of [...pin, 'Confirm']) {
-                await button(key).click();
-            }
-        },
+        enterPin: (pin: string) => enterPin(sim, pin),
         /** Presses in the middle of `target` and moves, without letting go. */
         async pull(target: Locator, dx: number, dy: number, steps = 10) {
             await target.hover();

@@ -11,6 +11,18 @@ const DISPLAYS = {
     'landscape, 200 % text': { axe: false, phone: { width: 360, rotation: 90, fontScale: 2 } },
 } as const;
 
+test('the inspection notices a small control, a broken word and text that is cut off', async ({ sim, ui }) => {
+    await sim.start();
+    await ui.tab('Dim').evaluate(tab => tab.setAttribute('style', 'min-width: 0; max-width: 40px'));
+    await ui.heading('Sidelong').evaluate(title => title.setAttribute('style', 'width: 60px'));
+    await ui.text('Tilt Shield').evaluate(title => title.setAttribute('style', 'translate: 300px'));
+    expect(await sim.app.locator('#root').evaluate(layoutFaults)).toEqual([
+        '"Sidelong" is broken across lines',
+        '"Tilt Shield" does not fit',
+        expect.stringContaining('"Dim" is 40 x'),
+    ]);
+});
+
 for (const [display, { axe, phone }] of Object.entries(DISPLAYS)) {
     for (const [name, tour] of Object.entries(TOURS)) {
         test(`${name} is accessible and unclipped at ${display}`, async ({ sim, ui }) => {
