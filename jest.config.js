@@ -17,6 +17,7 @@ module.exports = {
         {
             displayName: 'native',
             preset: '@react-native/jest-preset',
+            haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
             testMatch: ['<rootDir>/__tests__/{platform,screens}/**/*.test.{ts,tsx}'],
             resolver: 'react-native-reanimated/jest/resolver',
             setupFiles: ['react-native-gesture-handler/jestSetup'],
