@@ -90,7 +90,7 @@ test('the phone’s own PIN unlocks, and the app’s PIN still does once Android
     await expect(guardSwitch(sim)).toBeVisible();
     await sim.act('Faults', 'Destroy keys');
     await sim.reload();
-    await expect(appText(sim, /Your PIN still works/)).toBeVisible();
+    await expect(appText(sim, /cannot use that method/)).toBeVisible();
     await enterPin(sim, TEST_PIN);
     await expect(guardSwitch(sim)).toBeVisible();
 });

@@ -186,6 +186,7 @@
 }
 
 .keyboard {
+    position: relative;
     display: grid;
     gap: 6px;
     padding: 8px 4px calc(var(--bottom) + 2px);

@@ -23,10 +23,11 @@
     background: var(--os-ground);
 }
 
+/* Android does not shrink an edge-to-edge app for the keyboard. */
 .task-window iframe {
     display: block;
     width: 100%;
-    height: 100%;
+    height: var(--height);
     border: 0;
 }
 
