@@ -73,7 +73,8 @@ export const TOURS: Record<string, Tour> = {
             await stop('What it learns');
             await ui.tap('No thanks');
             await ui.tap(/^Private apps/);
-            await ui.search.focus();
+            await ui.search.fill('bank');
+            await ui.search.press('Enter');
             await ui.tap('Bank');
             await stop('Covered whenever it is in front');
             await ui.radio('Always guard').click();

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, useEffect } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { COMMON } from '../constants/common';
 import { useLayout } from '../hooks/useLayout';
 import { SPACE, themed } from '../theme';
@@ -18,11 +18,12 @@ export function Dialog({ title, confirm, children }: DialogProps) {
     const styles = useStyles();
     const { cramped } = useLayout();
     const { goBack } = useNavigation();
+    useEffect(() => Keyboard.dismiss(), []);
     return (
         <View role="dialog" aria-modal aria-label={title} style={[styles.scrim, useSafePadding()]}>
             <Pressable aria-hidden tabIndex={-1} onPress={goBack} style={StyleSheet.absoluteFill} />
             <View style={[styles.card, cramped && styles.wide]}>
-                <ScrollView style={styles.scroll} contentContainerStyle={styles.body}>
+                <ScrollView persistentScrollbar style={styles.scroll} contentContainerStyle={styles.body}>
                     <Text role="heading" variant="subtitle">
                         {title}
                     </Text>

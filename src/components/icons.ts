@@ -27,7 +27,6 @@ export { default as Moon } from 'lucide-react-native/icons/moon';
 export { default as PanelTop } from 'lucide-react-native/icons/panel-top';
 export { default as Pause } from 'lucide-react-native/icons/pause';
 export { default as Play } from 'lucide-react-native/icons/play';
-export { default as Power } from 'lucide-react-native/icons/power';
 export { default as RefreshCw } from 'lucide-react-native/icons/refresh-cw';
 export { default as Rotate3d } from 'lucide-react-native/icons/rotate-3d';
 export { default as RotateCcw } from 'lucide-react-native/icons/rotate-ccw';

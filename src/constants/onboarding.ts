@@ -6,7 +6,7 @@ export const ONBOARDING = {
         },
         triggers: {
             title: 'Cover it with\na tilt or a shake',
-            body: 'Tip the phone to cover it, or shake it to panic. Notifications show only from the apps you allow.',
+            body: 'Tip the phone to cover it, or shake it to panic. You can also choose which apps may show notifications.',
         },
         limits: {
             title: 'It is software,\nso it has limits',

@@ -21,5 +21,5 @@ export const RESTRICTED = {
     steps:
         'Android restricts apps that did not come from a store. Open App info, tap the three dots at the top, ' +
         'choose “Allow restricted settings”, then try again.',
-    lowMemory: 'Android Go phones do not offer this permission at all.',
+    lowMemory: 'Android Go phones do not offer it at all.',
 };

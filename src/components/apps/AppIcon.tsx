@@ -16,7 +16,7 @@ interface AppIconProps {
 export function AppIcon({ app }: AppIconProps) {
     const styles = useStyles();
     const { apps } = useEngine();
-    const [, setLoaded] = useState<ListedApp>();
+    const [loaded, setLoaded] = useState<ListedApp>();
 
     useEffect(() => {
         if (!icons.has(app)) {
@@ -29,7 +29,8 @@ export function AppIcon({ app }: AppIconProps) {
         }
     }, [apps, app]);
 
-    const uri = icons.get(app);
+    // When the apps are listed again, the old icon stays until the new one comes.
+    const uri = icons.get(app) ?? (loaded?.packageName === app.packageName ? icons.get(loaded) : null);
     return (
         <View aria-hidden style={[styles.icon, !uri && styles.blank]}>
             {uri ? (

@@ -8,7 +8,7 @@ import { LOCK_PROBLEMS, type LockResult, PIN } from '../../constants/lock';
 import { PIN_LENGTH } from '../../engine/lock/pin';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useEngineState } from '../../hooks/useEngine';
-import { RADIUS, SPACE, themed } from '../../theme';
+import { COLUMN_WIDTH, RADIUS, SPACE, themed } from '../../theme';
 import { PinPad } from './PinPad';
 import { usePinEntry } from './usePinEntry';
 
@@ -35,54 +35,58 @@ export function PinPrompt({ title, subtitle, result, onSubmit, choosing, childre
     const waiting = waitUntil !== null;
     const problem = waiting ? PIN.wait(seconds) : length === 0 && LOCK_PROBLEMS[result];
     const landscape = width > height;
-    const others = <View style={styles.others}>{children}</View>;
+    const pad = <PinPad disabled={busy || waiting} empty={length === 0} {...keys} />;
     return (
         <Frame>
-            <Column style={[styles.prompt, landscape && styles.beside]}>
-                <View style={[styles.words, landscape && styles.half]}>
-                    {height / fontScale >= HEIGHT_FOR_MARK && <Mark size={72} />}
-                    <Text role="heading" variant="title" centred style={styles.title}>
-                        {title}
-                    </Text>
-                    <Text ink="quiet" centred>
-                        {subtitle}
-                    </Text>
-                    <View aria-live={waiting ? 'off' : 'polite'} style={[styles.entry, { minHeight: 40 * fontScale }]}>
-                        {problem ? (
-                            <Text
-                                role={waiting ? 'timer' : 'alert'}
-                                variant="label"
-                                ink="alert"
-                                centred
-                                tabular={waiting}>
-                                {problem}
-                            </Text>
-                        ) : (
-                            <View
-                                accessible
-                                role="img"
-                                aria-label={busy ? PIN.checking : PIN.entered(length)}
-                                style={styles.dots}>
-                                {Array.from({ length: Math.max(length, PIN_LENGTH.min) }, (_, index) => (
-                                    <View key={index} style={[styles.dot, index < length && styles.typed]} />
-                                ))}
-                            </View>
-                        )}
+            <View style={styles.halves}>
+                <Column style={styles.prompt}>
+                    <View style={styles.words}>
+                        {height / fontScale >= HEIGHT_FOR_MARK && <Mark size={72} />}
+                        <Text role="heading" variant="title" centred style={styles.title}>
+                            {title}
+                        </Text>
+                        <Text ink="quiet" centred>
+                            {subtitle}
+                        </Text>
+                        <View
+                            aria-live={waiting ? 'off' : 'polite'}
+                            style={[styles.entry, { minHeight: 40 * fontScale }]}>
+                            {problem ? (
+                                <Text
+                                    role={waiting ? 'timer' : 'alert'}
+                                    variant="label"
+                                    ink="alert"
+                                    centred
+                                    tabular={waiting}>
+                                    {problem}
+                                </Text>
+                            ) : (
+                                <View
+                                    accessible
+                                    role="img"
+                                    aria-label={busy ? PIN.checking : PIN.entered(length)}
+                                    style={styles.dots}>
+                                    {Array.from({ length: Math.max(length, PIN_LENGTH.min) }, (_, index) => (
+                                        <View key={index} style={[styles.dot, index < length && styles.typed]} />
+                                    ))}
+                                </View>
+                            )}
+                        </View>
                     </View>
-                    {landscape && others}
-                </View>
-                <PinPad disabled={busy || waiting} empty={length === 0} {...keys} />
-                {!landscape && others}
-            </Column>
+                    {!landscape && pad}
+                    <View style={styles.others}>{children}</View>
+                </Column>
+                {landscape && <View style={styles.beside}>{pad}</View>}
+            </View>
         </Frame>
     );
 }
 
 const useStyles = themed(palette => ({
+    halves: { flex: 1, flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
     prompt: { flexGrow: 1, justifyContent: 'center' },
-    beside: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xl },
+    beside: { justifyContent: 'center', paddingRight: SPACE.lg },
     words: { alignItems: 'center', gap: SPACE.xs },
-    half: { flex: 1 },
     title: { marginTop: SPACE.sm },
     entry: { justifyContent: 'center', marginTop: SPACE.xs },
     dots: { flexDirection: 'row', gap: 14 },

@@ -27,10 +27,10 @@ interface StepProps extends PropsWithChildren {
 }
 
 function Step({ picture, title, body, children }: StepProps) {
-    const { landscape } = useLayout();
+    const { landscape, cramped } = useLayout();
     return (
         <Column style={[styles.step, landscape && styles.beside]}>
-            {picture}
+            {!(landscape && cramped) && picture}
             <View aria-live="polite" style={[styles.words, landscape && styles.rest]}>
                 <Text role="heading" variant="title">
                     {title}
