@@ -41,6 +41,16 @@ describe('starting', () => {
         expect(notifee).toMatchObject({ starts: 1, liveTasks: 1, shown: { title: 'Paused' } });
     });
 
+    test('takes over a service that outlived a reload of the JavaScript', async () => {
+        // Its runner belongs to the runtime that has gone, so this one is never called.
+        notifee.runnerDelay = 3_600_000;
+        await outcome(notifee.module.displayNotification({ id: 'guard' }));
+        expect(await outcome(service.run(notice()))).toBe('done');
+        expect(notifee).toMatchObject({ starts: 1, foreground: true, shown: { title: 'On' } });
+        await outcome(service.stop());
+        expect(notifee.foreground).toBe(false);
+    });
+
     test('a refusal is tried again once the window has had time to count as visible', async () => {
         notifee.refuses = true;
         setTimeout(() => (notifee.refuses = false), 100);

@@ -66,7 +66,9 @@ export function createGuardService(clock: Clock): GuardService {
     }
 
     async function run(notice: ServiceNotice) {
-        if (shown && (await NativeService.isRunning())) {
+        // Before the first stop it may be left from before a reload, and Notifee would call no runner for it.
+        const mayBeUp = shown !== null || stoppedAt === -Infinity;
+        if (mayBeUp && (await NativeService.isRunning())) {
             shown = notice;
             await display(notice);
             return;
