@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { startEngine } from '../src/engine';
 import { createBack } from './activity/back';
@@ -6,6 +7,9 @@ import { createStatusBar, SafeArea } from './activity/bars';
 import type { InstalledApp } from './activity/contract';
 import { scaleText } from './activity/fontScale';
 import { Gradient } from './activity/Gradient';
+
+// On by default on Android. Without it a browser keeps painting the tabs behind the front one.
+enableScreens();
 
 /** The counterpart of index.js. It runs in a frame of its own, so that the app's dialogs and sizes stay in the phone. */
 const sidelong: InstalledApp = {
