@@ -23,6 +23,12 @@ test('the inspection notices a small control, a broken word and text that is cut
     ]);
 });
 
+test('half of a split screen keeps to one column', async ({ sim, ui }) => {
+    await sim.start({ width: 412, height: 380 });
+    expect((await ui.part('preview').boundingBox())!.width).toBe(380);
+    expect(await sim.app.locator('#root').evaluate(layoutFaults)).toEqual([]);
+});
+
 for (const [display, { axe, phone }] of Object.entries(DISPLAYS)) {
     for (const [name, tour] of Object.entries(TOURS)) {
         test(`${name} is accessible and unclipped at ${display}`, async ({ sim, ui }) => {

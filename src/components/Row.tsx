@@ -94,5 +94,5 @@ const styles = StyleSheet.create({
         justifyContent: 'space-between',
         gap: SPACE.xs,
     },
-    title: { flexShrink: 1 },
+    title: { maxWidth: '100%' },
 });

@@ -6,7 +6,9 @@ const CRAMPED_WIDTH = 300;
 
 export function useLayout() {
     const { width, height, fontScale } = useWindowDimensions();
-    return { landscape: width > height, cramped: Math.min(width, height) / fontScale < CRAMPED_WIDTH };
+    // Half of a split screen can be wider than it is tall, and still have no room for two columns.
+    const landscape = width > height && width >= 2 * CRAMPED_WIDTH;
+    return { landscape, cramped: (landscape ? width / 2 : width) / fontScale < CRAMPED_WIDTH };
 }
 
 /** A view's size, and the `onLayout` that measures it. A hidden view keeps the size it last had. */

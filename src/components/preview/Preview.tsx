@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -33,15 +33,11 @@ function Comparison({ focus }: ComparisonProps) {
         onUpdate: ({ x }) => split.set(clamp((100 * x) / width, SPLIT.min, SPLIT.max)),
         onDeactivate: () => scheduleOnRN(setSettled, Math.round(split.get())),
     });
+    // Reanimated needs these where its Babel plugin does not run, and warns about them where it does.
+    const inputs = Platform.select({ web: [split, width] });
     // The clip slides one way and its content the other, so a drag needs no layout and no repaint.
-    const along = useAnimatedStyle(
-        () => ({ transform: [{ translateX: (width * split.get()) / 100 }] }),
-        [split, width],
-    );
-    const still = useAnimatedStyle(
-        () => ({ transform: [{ translateX: (-width * split.get()) / 100 }] }),
-        [split, width],
-    );
+    const along = useAnimatedStyle(() => ({ transform: [{ translateX: (width * split.get()) / 100 }] }), inputs);
+    const still = useAnimatedStyle(() => ({ transform: [{ translateX: (-width * split.get()) / 100 }] }), inputs);
 
     function place(value: number) {
         split.set(value);

@@ -8,6 +8,7 @@ import { LOCK_PROBLEMS, type LockResult, PIN } from '../../constants/lock';
 import { PIN_LENGTH } from '../../engine/lock/pin';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useEngineState } from '../../hooks/useEngine';
+import { useLayout } from '../../hooks/useLayout';
 import { COLUMN_WIDTH, RADIUS, SPACE, themed } from '../../theme';
 import { PinPad } from './PinPad';
 import { usePinEntry } from './usePinEntry';
@@ -28,13 +29,13 @@ interface PinPromptProps extends PropsWithChildren {
 /** A whole screen that asks for one PIN. `children` are the other ways on from it. */
 export function PinPrompt({ title, subtitle, result, onSubmit, choosing, children }: PinPromptProps) {
     const styles = useStyles();
-    const { width, height, fontScale } = useWindowDimensions();
+    const { height, fontScale } = useWindowDimensions();
+    const { landscape } = useLayout();
     const { length, busy, ...keys } = usePinEntry(onSubmit);
     const waitUntil = useEngineState(state => (choosing ? null : state.lock.waitUntil));
     const seconds = useCountdown(waitUntil);
     const waiting = waitUntil !== null;
     const problem = waiting ? PIN.wait(seconds) : length === 0 && LOCK_PROBLEMS[result];
-    const landscape = width > height;
     const pad = <PinPad disabled={busy || waiting} empty={length === 0} {...keys} />;
     return (
         <Frame>
