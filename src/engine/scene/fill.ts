@@ -9,7 +9,8 @@ export const TINT_COLORS: Record<Tint, string> = { black: '#000000', warm: '#1a0
 
 /** Black marks do almost nothing over dark apps. */
 const DARK_MARK = '#545454';
-const SURROUND_MARKS = { light: '#4d4d4d', dark: '#666666' };
+/** Slate in dark mode, so that the band's own grey marks show where it lies. */
+const SURROUND_MARKS = { light: '#4d4d4d', dark: '#50668f' };
 const SURROUND_DENSITY = 4;
 
 /** What to draw, in percent. */
