@@ -105,12 +105,15 @@ test.each([
     expect(firesAt(samples)).toEqual([]);
 });
 
-test('snatching the phone from a table fires at no sensitivity', () => {
+test('user report: Signal-Android: picking the phone up, walking and a knock fire at no sensitivity', () => {
     const snatch = t => {
         const up = gravity(50 * ease(t, 500, 500), 0);
         return add(up, up, t >= 500 && t < 1000 ? 3 * wave(t, 2) : 0);
     };
-    expect(firesAt(sampled(snatch, 2000))).toEqual([]);
+    const walk = t => ({ x: 0.3 * wave(t, 1), y: 1 + 0.9 * wave(t, 2), z: 0.2 * wave(t, 4) });
+    for (const motion of [snatch, walk, t => ({ x: 0, y: 0, z: 1 + knock(t) })]) {
+        expect(firesAt(sampled(motion, 2000))).toEqual([]);
+    }
 });
 
 test('a shake inside the cooldown is ignored, and one that outlasts it fires again', () => {

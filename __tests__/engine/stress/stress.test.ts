@@ -41,7 +41,9 @@ async function run(settings, android, granted, hasPin, sequence) {
     await settle(phone);
 
     for (const { moves, gapMs } of sequence) {
-        const held = moves.every(isShortcut) && phone.running && phone.engineState().lock.locked && protections(phone);
+        // Settings that are read late replace the defaults, whatever the command.
+        const locked = phone.running && phone.engineState().lock.locked && !phone.engineState().storage.unreadable[0];
+        const held = locked && moves.every(isShortcut) && protections(phone);
         const { pid } = phone.state;
         for (const move of moves) {
             await play(phone, move, ledger);

@@ -5,7 +5,7 @@ import { hasPrivateApps } from '../cover/select';
 import type { State } from '../state';
 import { restingReason, switchedMode } from './select';
 
-export const PAUSE_MS = 120_000;
+const PAUSE_MS = 120_000;
 
 /** The user has asked for something that needs the overlay, now or on a trigger. */
 const relied = (state: State) =>

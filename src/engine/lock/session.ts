@@ -3,7 +3,7 @@ import type { Command } from '../events';
 import type { PromptResult } from '../ports';
 import type { LockState } from '../state';
 
-export const RELOCK_MS = 30_000;
+const RELOCK_MS = 30_000;
 /** A command whose lock screen never came up must not run when the owner unlocks later. */
 const PENDING_MS = 10_000;
 

@@ -1,8 +1,8 @@
 import type { Core } from '../core';
 import type { Session } from './session';
 
-export const MAX_ATTEMPTS = 5;
-export const WAIT_MS = 30_000;
+const MAX_ATTEMPTS = 5;
+const WAIT_MS = 30_000;
 
 /** `waiting`: refused unchecked, or wrong for the fifth time. `lock.waitUntil` says for how long. */
 export type PinCheck = 'ok' | 'wrong' | 'waiting' | 'error';
