@@ -9,6 +9,8 @@ const transformed = [
 ];
 
 module.exports = {
+    // With a cold cache, a test can spend a minute transforming React Native.
+    testTimeout: 180_000,
     projects: [
         {
             displayName: 'logic',

@@ -7,9 +7,6 @@ const heading = name => screen.queryByRole('heading', { name });
 const hosts = type => screen.UNSAFE_root.findAll(node => node.type === type);
 const DIM = { app: { lastTab: 'Dim' }, dim: { intensity: 50 } };
 
-// The first render loads most of React Native through Babel.
-jest.setTimeout(120_000);
-
 let complaints;
 
 beforeEach(() => {
