@@ -50,6 +50,8 @@ export interface Touch {
     onClose: boolean;
 }
 
+export const distance = (a: Touch, b: Touch) => Math.hypot(a.x - b.x, a.y - b.y);
+
 export type HandleMove = 'up' | 'down' | 'swap';
 
 export interface AppFacts {

@@ -1,6 +1,6 @@
 import type { Settings } from '../../storage/documents';
 import type { Core } from '../core';
-import type { HandleMove, Touch } from '../events';
+import { distance, type HandleMove, type Touch } from '../events';
 import { movedPosition } from '../scene/band';
 
 /** A finger that stays within this many dp has tapped. */
@@ -16,8 +16,8 @@ export function createHandle({ get, keeper }: Core) {
         if (how === 'swap') {
             keeper.save('cover', { handleEdge: cover.handleEdge === 'left' ? 'right' : 'left' });
         } else {
-            const distance = (how === 'up' ? -0.5 : 0.5) * cover.bandHeight;
-            keeper.save('cover', { bandPosition: movedPosition(cover, phone, distance) });
+            const step = (how === 'up' ? -0.5 : 0.5) * cover.bandHeight;
+            keeper.save('cover', { bandPosition: movedPosition(cover, phone, step) });
         }
     }
 
@@ -29,7 +29,7 @@ export function createHandle({ get, keeper }: Core) {
         if (!drag) {
             return;
         }
-        drag.moved ||= Math.hypot(touch.x - drag.from.x, touch.y - drag.from.y) > TAP_SLOP;
+        drag.moved ||= distance(touch, drag.from) > TAP_SLOP;
         if (drag.moved && touch.phase !== 'cancel') {
             keeper.change('cover', {
                 bandPosition: movedPosition(drag.cover, phone, touch.y - drag.from.y),

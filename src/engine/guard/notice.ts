@@ -2,11 +2,9 @@ import { COMMAND_LABELS, MODE_NAMES, NOTICES } from '../../constants/shell';
 import { hasPrivateApps, privateAppsExposed } from '../cover/select';
 import type { ServiceNotice } from '../ports';
 import type { State } from '../state';
-import { armed } from '../triggers/select';
+import { anyArmed, armed } from '../triggers/select';
 import { coverReason, mayCover, type Reason, restingReason } from './select';
 import { needsUnlock } from './shortcut';
-
-const anyArmed = (state: State) => armed(state, 'tilt') || armed(state, 'panic');
 
 function words(state: State, reason: Reason): { title: string; body: string } {
     const { guard, cover } = state.settings;

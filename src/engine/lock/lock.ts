@@ -1,12 +1,9 @@
 import { PROMPT_TITLES } from '../../constants/shell';
 import type { LockMethod } from '../../storage/documents';
 import type { Core } from '../core';
-import type { PromptResult } from '../ports';
 import { type PinProblem, pinProblem } from './pin';
-import type { Session } from './session';
+import type { PromptOutcome, Session } from './session';
 import { createVerifier, type PinCheck } from './verifier';
-
-export type PromptOutcome = PromptResult | 'error';
 
 /** Privacy Lock: the ways in, and changing them. */
 export function createLock(core: Core, session: Session) {

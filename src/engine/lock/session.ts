@@ -7,6 +7,8 @@ const RELOCK_MS = 30_000;
 /** A command whose lock screen never came up must not run when the owner unlocks later. */
 const PENDING_MS = 10_000;
 
+export type PromptOutcome = PromptResult | 'error';
+
 /** When the app is locked, and the command that waits on the lock screen. */
 export function createSession({ get, set, deadlines, ports, report }: Core, run: (command: Command) => void) {
     const relock = deadlines.alarm();
@@ -64,7 +66,7 @@ export function createSession({ get, set, deadlines, ports, report }: Core, run:
             }
         },
         /** Runs one of Android's prompts, with the guard lifted so that an optical reader can light the finger. */
-        async prompt(ask: () => Promise<PromptResult>, onOk: () => void): Promise<PromptResult | 'error'> {
+        async prompt(ask: () => Promise<PromptResult>, onOk: () => void): Promise<PromptOutcome> {
             if (get().lock.prompting || get().phone.app !== 'visible') {
                 return 'cancelled';
             }

@@ -1,5 +1,5 @@
 import type { Release } from '../../storage/documents';
-import type { Touch } from '../events';
+import { distance, type Touch } from '../events';
 
 export const LONG_PRESS_MS = 2000;
 const TAP_MS = 500;
@@ -7,8 +7,6 @@ const TAP_GAP_MS = 300;
 /** How far a finger may drift, and how far apart the two taps may land, in dp. */
 const DRIFT = 24;
 const TAP_SPREAD = 100;
-
-const distance = (a: Touch, b: Touch) => Math.hypot(a.x - b.x, a.y - b.y);
 
 /** `hold` starts the long press, which counts once `LONG_PRESS_MS` pass with no `letGo`. */
 export type Verdict = 'release' | 'hold' | 'letGo' | null;

@@ -21,6 +21,8 @@ export const triggerStatus = (state: State, trigger: Trigger): TriggerBlock | 'o
 
 export const armed = (state: State, trigger: Trigger) => triggerStatus(state, trigger) === 'on';
 
+export const anyArmed = (state: State) => armed(state, 'tilt') || armed(state, 'panic');
+
 export function sensorRate(state: State): SensorRate | null {
     if (!inUse(state.phone) || triggerBlock(state) === 'noSensor') {
         return null;

@@ -8,7 +8,7 @@ import { createTiltDetector, type Pose, type TiltReading, type TiltRule } from '
 import type { Cancel, SensorRate } from '../ports';
 import type { State } from '../state';
 import type { PanicControl } from './panic';
-import { armed, triggerBlock } from './select';
+import { anyArmed, armed, triggerBlock } from './select';
 
 /** In whole degrees. */
 export interface TiltGauge extends TiltReading {
@@ -119,7 +119,7 @@ export function createSensing({ get, set, keeper, ports, report, safely }: Core,
 
     function onError(error: unknown) {
         report(error);
-        if (armed(get(), 'tilt') || armed(get(), 'panic')) {
+        if (anyArmed(get())) {
             ports.phone.toast(TOASTS.sensorFailed);
         }
         set({ sensorFailed: true });
