@@ -1,6 +1,6 @@
 import { appFacts, PACKAGES } from '../../dev/phone';
 import { listApps, searchApps, withHiddenApps, withMarkedApps } from '../../src/engine/apps/list';
-import { filterStatus } from '../../src/engine/filter/select';
+import { filterStatus } from '../../src/engine/notifications/select';
 import { coldPhone, openPhone } from './phones';
 
 const ACCESS = { granted: ['post', 'listener'] };

@@ -1,6 +1,6 @@
 import { PACKAGES } from '../../dev/phone';
-import { patternTile } from '../../src/engine/scene/patterns';
-import { intensityLimit, opacityLimit, previewScene } from '../../src/engine/scene/preview';
+import { patternTile } from '../../src/engine/outputs/scene/patterns';
+import { intensityLimit, opacityLimit, previewScene } from '../../src/engine/outputs/scene/preview';
 import { PATTERN_IDS } from '../../src/storage/documents';
 import { alphas, GUARD_ON, openPhone } from './phones';
 
@@ -145,7 +145,7 @@ describe('tiles', () => {
 
     test('Noise is the same in every process', () => {
         jest.isolateModules(() => {
-            const again = require('../../src/engine/scene/patterns').patternTile('noise', 3);
+            const again = require('../../src/engine/outputs/scene/patterns').patternTile('noise', 3);
             expect(again).not.toBe(patternTile('noise', 3));
             expect(again).toEqual(patternTile('noise', 3));
         });

@@ -1,6 +1,6 @@
 import type { HandleMove, PhoneEvent, Touch } from '../../src/engine/events';
 import type { OverlayController } from '../../src/engine/ports';
-import type { Scene } from '../../src/engine/scene/types';
+import type { Scene } from '../../src/engine/outputs/scene/types';
 import type { Device } from './device';
 import type { AppProcess } from './process';
 import { visibleScene } from './rules';

@@ -1,5 +1,5 @@
 import type { PhoneStatus } from '../../src/engine/events';
-import type { Scene } from '../../src/engine/scene/types';
+import type { Scene } from '../../src/engine/outputs/scene/types';
 import { PACKAGES } from './apps';
 import type { PhoneState } from './state';
 

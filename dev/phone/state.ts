@@ -8,7 +8,7 @@ import type {
     ShortcutFace,
     SystemPage,
 } from '../../src/engine/ports';
-import type { Scene } from '../../src/engine/scene/types';
+import type { Scene } from '../../src/engine/outputs/scene/types';
 import { MIN_APPS, PACKAGES } from './apps';
 
 export const PERMISSIONS = ['overlay', 'post', 'listener', 'fullCover'] as const;

@@ -1,7 +1,7 @@
 import type { PointerEvent } from 'react';
 import { SceneView } from '../../src/components/SceneView';
 import type { HandleMove, Touch } from '../../src/engine/events';
-import type { Handle, Host, PanicFace } from '../../src/engine/scene/types';
+import type { Handle, Host, PanicFace } from '../../src/engine/outputs/scene/types';
 import { displaySize, touchFate, visibleScene } from '../phone/rules';
 import { phone, usePhone } from '../simulator';
 import { MoveVertical, X } from '../ui/icons';

@@ -1,7 +1,7 @@
 import { memo, useId } from 'react';
 import { PixelRatio } from 'react-native';
 import Svg, { Defs, G, Path, Pattern, Rect } from 'react-native-svg';
-import type { Fill, Scene, Shape, Tile } from '../engine/scene/types';
+import type { Fill, Scene, Shape, Tile } from '../engine/outputs/scene/types';
 
 function outline(shape: Shape): string {
     switch (shape.kind) {

@@ -4,7 +4,7 @@ export const COVER = {
     title: 'Cover',
     subtitle: 'What is covered, and where',
     shape: 'Shape',
-    shapes: { whole: 'Whole screen', window: 'Reading window' },
+    shapes: { whole: 'Whole screen', window: 'Reading window', blackout: 'Reading window' },
     shapeDetails: {
         whole: 'Your dim and pattern lie evenly over the screen.',
         window: 'One band shows your dim and pattern, and the rest is heavily covered. A handle moves the band over any app.',

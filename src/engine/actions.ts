@@ -1,7 +1,7 @@
 import type { Settings } from '../storage/documents';
-import type { Edit } from '../storage/keeper';
+import type { Edit } from '../storage/settings';
 import { listApps } from './apps/list';
-import type { Core } from './core';
+import type { Context } from './context';
 import type { Parts } from './parts';
 
 /** The fields that a screen may set as they are, because no rule hangs on the change. */
@@ -15,16 +15,16 @@ export interface Plain {
 }
 
 /** Everything that the screens can do. */
-export function createActions({ set, keeper, ports }: Core, parts: Parts) {
+export function createActions({ set, storage, ports }: Context, parts: Parts) {
     const { filter, frontApp, guard, lock, panic, permissions, sensing } = parts;
     return {
         settings: {
             save: <Name extends keyof Plain>(name: Name, fields: Partial<Plain[Name]>) =>
-                keeper.save(name, fields as Edit<Name>),
+                storage.save(name, fields as Edit<Name>),
             /** For the steps of a drag: takes effect without a write. End the drag with `save`. */
             adjust: <Name extends keyof Plain>(name: Name, fields: Partial<Plain[Name]>) =>
-                keeper.change(name, fields as Edit<Name>),
-            retry: keeper.sync,
+                storage.change(name, fields as Edit<Name>),
+            retry: storage.sync,
             /** Resolves to false, with every setting kept, if the Keystore cannot be cleared. */
             async reset(): Promise<boolean> {
                 if ((await lock.erase()) === 'error') {
@@ -32,9 +32,9 @@ export function createActions({ set, keeper, ports }: Core, parts: Parts) {
                 }
                 guard.turnOff();
                 frontApp.forget();
-                filter.clearReplacements();
+                filter.clear();
                 set({ panic: null, haltedUntil: null, ungranted: [] });
-                keeper.clear();
+                storage.clear();
                 ports.fullCover.switchOff();
                 return true;
             },
@@ -59,12 +59,7 @@ export function createActions({ set, keeper, ports }: Core, parts: Parts) {
             rehearse: panic.rehearse,
             watch: sensing.watchShake,
         },
-        filter: {
-            setEnabled: filter.setEnabled,
-            setHiddenMode: filter.setHiddenMode,
-            setAllowed: filter.setAllowed,
-            rebind: () => ports.gate.rebind(),
-        },
+        filter: filter.actions,
         apps: {
             list: () => ports.apps.list().then(listApps),
             icon: (packageName: string) => ports.apps.icon(packageName),

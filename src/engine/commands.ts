@@ -1,4 +1,4 @@
-import type { Core } from './core';
+import type { Context } from './context';
 import type { Command } from './events';
 import type { Guard } from './guard/guard';
 import { includesTool } from './guard/shortcut';
@@ -7,13 +7,13 @@ import type { Sensing } from './triggers/sensing';
 
 /** What each command from the notification, the tile and the widget does, once the lock has let it through. */
 export function createCommands(
-    { get, set, keeper, ports }: Core,
+    { get, set, storage, ports }: Context,
     guard: Guard,
     sensing: Sensing,
     panic: PanicControl,
 ): Record<Command, () => void> {
     function showBanner() {
-        keeper.save('app', { lastTab: 'Home' });
+        storage.save('app', { lastTab: 'Home' });
         set({ homeCalls: get().homeCalls + 1 });
         ports.phone.openApp();
     }
@@ -25,10 +25,10 @@ export function createCommands(
         rebaseline: sensing.rebaseline,
         disarm() {
             sensing.setTiltEnabled(false);
-            keeper.save('panic', { enabled: false });
+            storage.save('panic', { enabled: false });
         },
-        windowOn: () => keeper.save('cover', { shape: 'window' }),
-        windowOff: () => keeper.save('cover', { shape: 'whole' }),
+        windowOn: () => storage.save('cover', { shape: 'window' }),
+        windowOff: () => storage.save('cover', { shape: 'whole' }),
         shortcutOn() {
             const tool = get().settings.app.shortcutTool;
             if (!get().phone.canOverlay) {

@@ -1,5 +1,5 @@
 import { TOASTS } from '../constants/shell';
-import type { Core } from './core';
+import type { Context } from './context';
 import { privateAppsExposed } from './cover/select';
 import type { Command, PhoneEvent, PhoneStatus } from './events';
 import { needsUnlock } from './guard/shortcut';
@@ -7,19 +7,16 @@ import type { Parts } from './parts';
 import { inUse } from './state';
 
 /** Hands each event from the phone to the parts that it concerns. */
-export function createDispatch({ get, set, keeper, deadlines, ports, safely }: Core, parts: Parts) {
+export function createDispatch({ get, set, storage, deadlines, ports, safely }: Context, parts: Parts) {
     const { commands, filter, frontApp, guard, handle, lock, panic, permissions, reconciler, session } = parts;
 
     /** Android may allow now what it refused or dropped before. */
     function takeChance() {
-        const { haltedUntil, phone, storage } = get();
+        const { haltedUntil, phone, storage: health } = get();
         set({ haltedUntil: haltedUntil === 'asked' ? 'asked' : null });
-        filter.checkDate();
-        if (phone.listener === 'granted') {
-            ports.gate.rebind();
-        }
-        if (storage.saveFailed || storage.unreadable.length > 0) {
-            keeper.sync();
+        filter.refresh();
+        if (health.saveFailed || health.unreadable.length > 0) {
+            storage.sync();
         }
     }
 
@@ -86,7 +83,7 @@ export function createDispatch({ get, set, keeper, deadlines, ports, safely }: C
             case 'frontWindow':
                 return frontApp.onWindow(event.window);
             case 'notification':
-                return filter.onPosted(event.facts);
+                return filter.events.notification(event);
             case 'panicTouch':
                 return panic.onTouch(event.touch);
             case 'panicRelease':
@@ -94,9 +91,9 @@ export function createDispatch({ get, set, keeper, deadlines, ports, safely }: C
             case 'panicAbandoned':
                 return set({ panic: null });
             case 'handleTouch':
-                return handle.onTouch(event.touch);
+                return handle.events.handleTouch(event);
             case 'handleMove':
-                return handle.move(event.move);
+                return handle.events.handleMove(event);
         }
     }
 

@@ -1,4 +1,11 @@
+import type { Touch } from './inputs/touch';
 import type { Rotation } from './motion/sample';
+import type { NotificationEvent } from './notifications/ports';
+import type { HandleEvent } from './outputs/scene/ports';
+
+export type { Touch } from './inputs/touch';
+export type { NotificationFacts } from './notifications/ports';
+export type { HandleMove } from './outputs/scene/ports';
 
 /** What Android says about itself. Each change arrives as a whole new copy, in order. */
 export interface PhoneStatus {
@@ -39,21 +46,6 @@ export const COMMANDS = [
 ] as const;
 export type Command = (typeof COMMANDS)[number];
 
-/** The first finger, in dp from the display's top left corner. A second finger cancels it. */
-export interface Touch {
-    phase: 'down' | 'move' | 'up' | 'cancel';
-    x: number;
-    y: number;
-    /** In ms, comparable only with other touches. */
-    t: number;
-    /** It lies on Fake Crash's Close button. */
-    onClose: boolean;
-}
-
-export const distance = (a: Touch, b: Touch) => Math.hypot(a.x - b.x, a.y - b.y);
-
-export type HandleMove = 'up' | 'down' | 'swap';
-
 export interface AppFacts {
     packageName: string;
     /** The package name when Android will not give a label. */
@@ -64,23 +56,6 @@ export interface AppFacts {
     preinstalled: boolean;
     /** Has a launcher icon in this profile, and so appears in `InstalledApps.list`. */
     launchable: boolean;
-}
-
-/** Never its title or text. */
-export interface NotificationFacts {
-    key: string;
-    app: AppFacts;
-    /** One of Android's `Notification.CATEGORY_*` values. */
-    category: string | null;
-    groupKey: string;
-    /** `Notification.when`: apps move it for a new message and tend to leave it for an update. */
-    when: number;
-    summary: boolean;
-    clearable: boolean;
-    alertsOnce: boolean;
-    fullScreen: boolean;
-    callStyle: boolean;
-    media: boolean;
 }
 
 /** A window that came to the front. `other` is a dialog, the shade, a menu or anything else that is no Activity. */
@@ -95,11 +70,13 @@ export type PhoneEvent =
     | { type: 'status'; status: PhoneStatus }
     | { type: 'command'; command: Command }
     | { type: 'frontWindow'; window: FrontWindow }
-    | { type: 'notification'; facts: NotificationFacts }
+    | NotificationEvent
+    | HandleEvent
     | { type: 'panicTouch'; touch: Touch }
-    | { type: 'handleTouch'; touch: Touch }
-    /** A screen reader's actions on the panic window and on the handle. */
+    /** A screen reader's action on the panic window. */
     | { type: 'panicRelease' }
-    | { type: 'handleMove'; move: HandleMove }
     /** The shell removed the panic window, because a touch went unacknowledged for 5 s. */
     | { type: 'panicAbandoned' };
+
+/** A function for each type of event. */
+export type Handlers<Event extends PhoneEvent> = { [Each in Event as Each['type']]: (event: Each) => void };

@@ -1,8 +1,8 @@
 import { createCommands } from './commands';
-import type { Core } from './core';
+import type { Context } from './context';
 import { createFrontApp } from './cover/frontApp';
-import { createHandle } from './cover/handle';
-import { createFilter } from './filter/filter';
+import { createHandle } from './outputs/scene/handle';
+import { createFilter } from './notifications/filter';
 import { createGuard } from './guard/guard';
 import { createLock } from './lock/lock';
 import { createSession } from './lock/session';
@@ -12,24 +12,24 @@ import { createPanic } from './triggers/panic';
 import { createSensing } from './triggers/sensing';
 
 /** Builds each part of the engine, after those it depends on. */
-export function createParts(core: Core) {
-    const guard = createGuard(core);
-    const panic = createPanic(core);
-    const sensing = createSensing(core, panic);
-    const commands = createCommands(core, guard, sensing, panic);
-    const session = createSession(core, command => commands[command]());
+export function createParts(context: Context) {
+    const guard = createGuard(context);
+    const panic = createPanic(context);
+    const sensing = createSensing(context, panic);
+    const commands = createCommands(context, guard, sensing, panic);
+    const session = createSession(context, command => commands[command]());
     return {
         guard,
         panic,
         sensing,
         commands,
         session,
-        lock: createLock(core, session),
-        frontApp: createFrontApp(core),
-        handle: createHandle(core),
-        filter: createFilter(core),
-        permissions: createPermissions(core),
-        reconciler: createReconciler(core, guard, sensing),
+        lock: createLock(context, session),
+        frontApp: createFrontApp(context),
+        handle: createHandle(context),
+        filter: createFilter(context),
+        permissions: createPermissions(context),
+        reconciler: createReconciler(context, guard, sensing),
     };
 }
 

@@ -1,6 +1,6 @@
 import { TOASTS } from '../constants/shell';
 import { OWN_PACKAGE } from './apps/packages';
-import type { Core } from './core';
+import type { Context } from './context';
 import type { PhoneStatus } from './events';
 import type { Permission } from './state';
 
@@ -13,7 +13,7 @@ export const isGranted = (phone: PhoneStatus, permission: Permission): boolean =
     })[permission];
 
 /** Sends the user to Android's pages, and notices when they come back empty-handed. */
-export function createPermissions({ get, set, ports, report }: Core) {
+export function createPermissions({ get, set, ports, report }: Context) {
     let sentFor: Permission | null = null;
 
     function failed(error: unknown) {

@@ -1,6 +1,12 @@
 import type { AppFacts, Command, PhoneEvent, PhoneStatus } from './events';
+import type { SecretStore } from './lock/ports';
 import type { SensorSample } from './motion/sample';
-import type { Scene } from './scene/types';
+import type { NotificationGate } from './notifications/ports';
+import type { OverlayController } from './outputs/scene/ports';
+
+export type * from './lock/ports';
+export type * from './notifications/ports';
+export type * from './outputs/scene/ports';
 
 export type Cancel = () => void;
 
@@ -20,39 +26,11 @@ export interface SettingsStore {
     clear(): Promise<void>;
 }
 
-export type QuickMethod = 'device' | 'biometric';
-
-/** `unavailable`: the phone lacks the method, or Android has destroyed the key behind it. */
-export type PromptResult = 'ok' | 'cancelled' | 'lockedOut' | 'unavailable';
-
-/** Every call rejects when the Keystore fails. */
-export interface SecretStore {
-    /** Called at every start, so it loads no crypto. */
-    hasPin(): Promise<boolean>;
-    setPin(pin: string): Promise<void>;
-    verifyPin(pin: string): Promise<boolean>;
-    availableMethods(): Promise<Record<QuickMethod, boolean>>;
-    /** Makes a new key behind this method, which may prompt. The other method's key is left alone. */
-    enrol(method: QuickMethod, title: string): Promise<PromptResult>;
-    /** The biometric prompt accepts the device credential too. */
-    authenticate(method: QuickMethod, title: string): Promise<PromptResult>;
-    /** Removes both methods' keys, then the PIN. */
-    clear(): Promise<void>;
-}
-
 export type SensorRate = 10 | 50;
 
 export interface SensorSource {
     /** One listener at a time: cancel before listening at another rate. Nothing is delivered after a cancel. */
     listen(hz: SensorRate, onSample: (sample: SensorSample) => void, onError: (error: unknown) => void): Cancel;
-}
-
-export interface OverlayController {
-    /** Replaces whatever is shown, on either host, and resolves once drawn. A rejection leaves no window. */
-    show(scene: Scene): Promise<void>;
-    hide(): Promise<void>;
-    /** Proves that the engine is alive; see the `panicAbandoned` event. */
-    acknowledgeTouch(): void;
 }
 
 export interface FullCoverService {
@@ -76,24 +54,6 @@ export interface GuardService {
     stop(): Promise<void>;
     /** Called once, while the bundle is first evaluated. */
     onAction(handle: (command: Command) => Promise<void>): void;
-}
-
-/** A silent notification that names no app. */
-export interface Replacement {
-    /** From 0 to 19. Posting to a slot again replaces what is in it. */
-    slot: number;
-    title: string;
-    /** A tap opens what this notification would have opened or, failing that, its app. */
-    key: string;
-    packageName: string;
-}
-
-export interface NotificationGate {
-    /** A key that has already gone is not an error. */
-    cancel(key: string): Promise<void>;
-    post(replacement: Replacement): Promise<void>;
-    clearReplacements(): Promise<void>;
-    rebind(): void;
 }
 
 export interface InstalledApps {

@@ -1,7 +1,7 @@
 import { type AppRule, DEFAULTS, type PanicAction, type Settings } from '../storage/documents';
-import type { StorageHealth } from '../storage/keeper';
-import type { Command, PhoneStatus } from './events';
-import type { QuickMethod } from './ports';
+import type { StorageHealth } from '../storage/settings';
+import type { PhoneStatus } from './events';
+import { INITIAL_LOCK, type LockState } from './lock/state';
 
 export type Permission = 'overlay' | 'listener' | 'post' | 'fullCover';
 
@@ -9,21 +9,6 @@ export interface Panic {
     action: PanicAction;
     /** A test and a rehearsal use the real window, end by themselves and need no service. */
     kind: 'real' | 'test' | 'rehearsal';
-}
-
-export interface LockState {
-    hasPin: boolean;
-    locked: boolean;
-    /** The Keystore could not say whether there is a PIN. */
-    storeFailed: boolean;
-    /** Android's biometric or credential prompt is up. */
-    prompting: boolean;
-    /** What will be carried out on unlocking. */
-    pending: Command | null;
-    /** The owner has just proved who they are, in order to change or remove the PIN. */
-    mayChangePin: boolean;
-    methods: Record<QuickMethod, boolean>;
-    waitUntil: number | null;
 }
 
 /** Times are `Clock.now` values. */
@@ -64,16 +49,7 @@ export const initialState = (phone: PhoneStatus): State => ({
     settings: DEFAULTS,
     storage: { unreadable: [], saveFailed: false },
     phone,
-    lock: {
-        hasPin: false,
-        locked: false,
-        storeFailed: false,
-        prompting: false,
-        pending: null,
-        mayChangePin: false,
-        methods: { device: false, biometric: false },
-        waitUntil: null,
-    },
+    lock: INITIAL_LOCK,
     pausedUntil: null,
     tilted: false,
     panic: null,

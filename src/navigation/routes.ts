@@ -1,5 +1,5 @@
-import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
-import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Tab } from '../storage/documents';
 
 export type TabRoutes = Record<Tab, undefined>;
@@ -27,6 +27,3 @@ export type Routes = {
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
-
-/** From a tab, too: what the tabs cannot handle goes up to the stack. */
-export const useStack = () => useNavigation<NativeStackNavigationProp<Routes & TabRoutes>>();

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { type PreviewFocus, previewScene } from '../../engine/scene/preview';
+import { type PreviewFocus, previewScene } from '../../engine/outputs/scene/preview';
 import { useEngineState } from '../../hooks/useEngine';
 import { SceneView } from '../SceneView';
 

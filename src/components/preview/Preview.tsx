@@ -4,7 +4,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { PREVIEW } from '../../constants/guard';
-import type { PreviewFocus } from '../../engine/scene/preview';
+import type { PreviewFocus } from '../../engine/outputs/scene/preview';
 import { useEngineState } from '../../hooks/useEngine';
 import { useSize } from '../../hooks/useLayout';
 import { SPACE, TARGET } from '../../theme';

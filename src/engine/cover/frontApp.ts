@@ -1,6 +1,6 @@
 import type { AppRule } from '../../storage/documents';
 import { OWN_PACKAGE } from '../apps/packages';
-import type { Core } from '../core';
+import type { Context } from '../context';
 import type { FrontWindow } from '../events';
 
 /** The app just left stays on screen, and sends stray events, for the length of the transition. */
@@ -21,7 +21,7 @@ const PASSING = new Set([
 const strength = (rule: AppRule | null) => (rule === 'always' ? 1 : rule === 'never' ? -1 : 0);
 
 /** Follows which app is in front, in memory only. More cover comes at once, and less only after a moment. */
-export function createFrontApp({ get, set, keeper, deadlines, ports }: Core) {
+export function createFrontApp({ get, set, storage, deadlines, ports }: Context) {
     const lowering = deadlines.alarm();
     let front: string | null = null;
     let left: { packageName: string | null; at: number } | null = null;
@@ -62,14 +62,14 @@ export function createFrontApp({ get, set, keeper, deadlines, ports }: Core) {
             }
         },
         setRule(packageName: string, rule: AppRule | null) {
-            keeper.save('appRules', ({ rules }) => {
+            storage.save('appRules', ({ rules }) => {
                 const others = Object.entries(rules).filter(([name]) => name !== packageName);
                 return { rules: Object.fromEntries(rule ? [...others, [packageName, rule]] : others) };
             });
             forget();
         },
         clearRules() {
-            keeper.save('appRules', { rules: {} });
+            storage.save('appRules', { rules: {} });
             forget();
         },
     };

@@ -1,6 +1,6 @@
 import { STOP_MESSAGES } from '../../constants/shell';
 import type { Mode, StopReason } from '../../storage/documents';
-import type { Core } from '../core';
+import type { Context } from '../context';
 import { hasPrivateApps } from '../cover/select';
 import type { State } from '../state';
 import { restingReason, switchedMode } from './select';
@@ -16,7 +16,7 @@ const relied = (state: State) =>
     hasPrivateApps(state);
 
 /** The master switch, Pause, and stopping when Android says no. */
-export function createGuard({ get, set, keeper, deadlines, ports }: Core) {
+export function createGuard({ get, set, storage, deadlines, ports }: Context) {
     const pauseEnd = deadlines.alarm();
 
     function resume() {
@@ -27,7 +27,7 @@ export function createGuard({ get, set, keeper, deadlines, ports }: Core) {
     function turnOff() {
         pauseEnd.clear();
         set({ pausedUntil: null, tilted: false, frontRule: get().frontRule === 'never' ? 'never' : null });
-        keeper.save('guard', { guardEnabled: false, layer: null });
+        storage.save('guard', { guardEnabled: false, layer: null });
     }
 
     /** Triggers and private apps keep their settings. A reason that Home still shows is not toasted again. */
@@ -35,7 +35,7 @@ export function createGuard({ get, set, keeper, deadlines, ports }: Core) {
         const state = get();
         if (relied(state) && state.settings.guard.stopReason !== reason) {
             ports.phone.toast(STOP_MESSAGES[reason]);
-            keeper.change('guard', { stopReason: reason });
+            storage.change('guard', { stopReason: reason });
         }
         set({ panic: null });
         turnOff();
@@ -44,7 +44,7 @@ export function createGuard({ get, set, keeper, deadlines, ports }: Core) {
     /** Forgets why the guard stopped, and lets whatever is still switched on try again. */
     function clearStop() {
         set({ haltedUntil: null });
-        keeper.save('guard', { stopReason: null });
+        storage.save('guard', { stopReason: null });
     }
 
     return {
@@ -56,7 +56,7 @@ export function createGuard({ get, set, keeper, deadlines, ports }: Core) {
         turnOn(layer: 'dim' | 'pattern' | null = null) {
             if (get().phone.canOverlay) {
                 resume();
-                keeper.change('guard', layer ? { layer } : { guardEnabled: true, layer });
+                storage.change('guard', layer ? { layer } : { guardEnabled: true, layer });
                 clearStop();
             }
         },
@@ -69,7 +69,7 @@ export function createGuard({ get, set, keeper, deadlines, ports }: Core) {
         },
         /** A guard that ran on the shortcut's layer stays on, in the new mode. */
         setMode(mode: Mode) {
-            keeper.save('guard', ({ guardEnabled, layer }) => ({
+            storage.save('guard', ({ guardEnabled, layer }) => ({
                 guardEnabled: guardEnabled || layer !== null,
                 mode,
                 layer: null,
@@ -79,7 +79,7 @@ export function createGuard({ get, set, keeper, deadlines, ports }: Core) {
         checkRestore() {
             const state = get();
             if (state.settings.guard.startUnconfirmed) {
-                keeper.change('guard', { startUnconfirmed: false });
+                storage.change('guard', { startUnconfirmed: false });
                 set({ haltedUntil: relied(state) ? 'asked' : null });
                 stop('service');
             }

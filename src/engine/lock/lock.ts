@@ -1,15 +1,15 @@
 import { PROMPT_TITLES } from '../../constants/shell';
 import type { LockMethod } from '../../storage/documents';
-import type { Core } from '../core';
+import type { Context } from '../context';
 import { type PinProblem, pinProblem } from './pin';
 import type { PromptOutcome, Session } from './session';
 import { createVerifier, type PinCheck } from './verifier';
 
 /** Privacy Lock: the ways in, and changing them. */
-export function createLock(core: Core, session: Session) {
-    const { get, keeper, ports, report } = core;
+export function createLock(context: Context, session: Session) {
+    const { get, storage, ports, report } = context;
     const { patch } = session;
-    const verifier = createVerifier(core, session);
+    const verifier = createVerifier(context, session);
     /** Android has destroyed the method's key, so the next PIN makes a new one. */
     let keyLost = false;
 
@@ -23,7 +23,7 @@ export function createLock(core: Core, session: Session) {
     function record(hasPin: boolean) {
         patch({ hasPin, locked: hasPin && get().lock.locked, storeFailed: false, mayChangePin: false });
         if (hasPin !== get().settings.lock.pinSet) {
-            keeper.save('lock', hasPin ? { pinSet: true } : { pinSet: false, method: 'none' });
+            storage.save('lock', hasPin ? { pinSet: true } : { pinSet: false, method: 'none' });
         }
     }
 
@@ -43,7 +43,7 @@ export function createLock(core: Core, session: Session) {
     }
 
     async function setMethod(method: LockMethod): Promise<PromptOutcome | 'needsPin'> {
-        const choose = () => keeper.save('lock', { method });
+        const choose = () => storage.save('lock', { method });
         if (method === 'none') {
             choose();
             return 'ok';
@@ -105,9 +105,9 @@ export function createLock(core: Core, session: Session) {
                 return refusal;
             }
             // The copy is stored first, so that it never says "no PIN" while there is one.
-            await keeper.save('lock', { pinSet: true });
+            await storage.save('lock', { pinSet: true });
             if ((await ask(ports.secrets.setPin(pin))) === null) {
-                keeper.save('lock', { pinSet: hasPin });
+                storage.save('lock', { pinSet: hasPin });
                 return 'error';
             }
             record(true);
@@ -124,10 +124,10 @@ export function createLock(core: Core, session: Session) {
         /** A new process starts locked. `settingsRead` runs alongside the Keystore's answer. */
         async load(settingsRead: Promise<unknown>) {
             const [hasPin] = await Promise.all([ask(ports.secrets.hasPin()), settingsRead]);
-            const { settings, storage } = get();
-            const assumed = hasPin ?? (settings.lock.pinSet || storage.unreadable.includes('lock'));
+            const unread = get().storage.unreadable.includes('lock');
+            const assumed = hasPin ?? (get().settings.lock.pinSet || unread);
             patch({ hasPin: assumed, locked: assumed, storeFailed: hasPin === null });
-            if (hasPin !== null && !storage.unreadable.includes('lock')) {
+            if (hasPin !== null && !unread) {
                 record(hasPin);
             }
             verifier.enforceWait();

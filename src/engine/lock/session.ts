@@ -1,7 +1,7 @@
-import type { Core } from '../core';
+import type { Context } from '../context';
 import type { Command } from '../events';
 import type { PromptResult } from '../ports';
-import type { LockState } from '../state';
+import type { LockState } from './state';
 
 const RELOCK_MS = 30_000;
 /** A command whose lock screen never came up must not run when the owner unlocks later. */
@@ -10,7 +10,7 @@ const PENDING_MS = 10_000;
 export type PromptOutcome = PromptResult | 'error';
 
 /** When the app is locked, and the command that waits on the lock screen. */
-export function createSession({ get, set, deadlines, ports, report }: Core, run: (command: Command) => void) {
+export function createSession({ get, set, deadlines, ports, report }: Context, run: (command: Command) => void) {
     const relock = deadlines.alarm();
     const pendingEnd = deadlines.alarm();
     /** The lock screen has shown the pending command, so leaving now cancels it. */

@@ -1,4 +1,4 @@
-import type { Core } from '../core';
+import type { Context } from '../context';
 import type { Session } from './session';
 
 const MAX_ATTEMPTS = 5;
@@ -8,13 +8,13 @@ const WAIT_MS = 30_000;
 export type PinCheck = 'ok' | 'wrong' | 'waiting' | 'error';
 
 /** The one place where a PIN is checked, so that no screen can skip the count or the wait. */
-export function createVerifier({ get, keeper, deadlines, ports, report }: Core, { patch }: Session) {
+export function createVerifier({ get, storage, deadlines, ports, report }: Context, { patch }: Session) {
     const waitEnd = deadlines.alarm();
 
     function forgive() {
         waitEnd.clear();
         patch({ waitUntil: null });
-        keeper.save('lock', { failedAttempts: 0, waitFrom: null });
+        storage.save('lock', { failedAttempts: 0, waitFrom: null });
     }
 
     /** Starts or resumes the wait if one is due, and returns whether it is running. */
@@ -30,14 +30,14 @@ export function createVerifier({ get, keeper, deadlines, ports, report }: Core, 
             forgive();
             return false;
         }
-        keeper.save('lock', { waitFrom: from });
+        storage.save('lock', { waitFrom: from });
         patch({ waitUntil: from + WAIT_MS });
         waitEnd.set(from + WAIT_MS, forgive);
         return true;
     }
 
     const countAttempt = (more: number) =>
-        keeper.save('lock', ({ failedAttempts }) => ({ failedAttempts: Math.max(0, failedAttempts + more) }));
+        storage.save('lock', ({ failedAttempts }) => ({ failedAttempts: Math.max(0, failedAttempts + more) }));
 
     async function check(pin: string): Promise<PinCheck> {
         if (enforceWait()) {

@@ -1,5 +1,5 @@
 import equal from 'fast-deep-equal';
-import type { Core } from '../core';
+import type { Context } from '../context';
 
 const RETRY_MS = 5000;
 const UNKNOWN = Symbol('unknown');
@@ -10,7 +10,7 @@ const UNKNOWN = Symbol('unknown');
  * leaves the thing as it was at first, and is not repeated unasked.
  */
 export function createFollower<T>(
-    { deadlines, ports, report }: Core,
+    { deadlines, ports, report }: Context,
     apply: (wanted: T) => Promise<'refused' | void> | void,
     initial: T | typeof UNKNOWN = UNKNOWN,
 ) {

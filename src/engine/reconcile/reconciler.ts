@@ -1,12 +1,12 @@
-import type { Core } from '../core';
+import type { Context } from '../context';
 import { wantsFrontWindow } from '../cover/select';
 import type { Guard } from '../guard/guard';
 import { serviceNotice } from '../guard/notice';
 import { switchedMode } from '../guard/select';
 import { shortcutFace } from '../guard/shortcut';
 import type { SensorRate, ServiceNotice, ShortcutFace } from '../ports';
-import { buildScene, wholeScene } from '../scene/build';
-import type { Fill, Scene } from '../scene/types';
+import { buildScene, wholeScene } from '../outputs/scene/build';
+import type { Fill, Scene } from '../outputs/scene/types';
 import { inUse, type State } from '../state';
 import { sensorRate } from '../triggers/select';
 import type { Sensing } from '../triggers/sensing';
@@ -31,8 +31,8 @@ function wantedService(state: State): WantedService {
 }
 
 /** Applies the difference between what the state calls for and what the phone was last told. */
-export function createReconciler(core: Core, guard: Guard, sensing: Sensing) {
-    const { get, set, store, keeper, ports, report } = core;
+export function createReconciler(context: Context, guard: Guard, sensing: Sensing) {
+    const { get, set, store, storage, ports, report } = context;
 
     function halt(reason: 'overlay' | 'service', error: unknown) {
         report(error);
@@ -75,7 +75,7 @@ export function createReconciler(core: Core, guard: Guard, sensing: Sensing) {
         }
         // A refused start can crash the process. Unless that is on record first, a restore would repeat it.
         if (restoring) {
-            await keeper.sync();
+            await storage.sync();
         }
         try {
             await ports.service.run(wanted.notice);
@@ -86,12 +86,12 @@ export function createReconciler(core: Core, guard: Guard, sensing: Sensing) {
         }
     }
 
-    const overlay = createFollower<Scene | null>(core, applyScene, null);
-    const service = createFollower<WantedService>(core, applyService, null);
-    const shortcuts = createFollower<ShortcutFace>(core, face => ports.shortcuts.publish(face));
-    const sensor = createFollower<SensorRate | null>(core, sensing.setRate, null);
-    const frontWindow = createFollower<boolean>(core, on => ports.fullCover.watchFrontWindow(on), false);
-    const appPrivacy = createFollower<boolean>(core, on => ports.phone.setAppPrivate(on));
+    const overlay = createFollower<Scene | null>(context, applyScene, null);
+    const service = createFollower<WantedService>(context, applyService, null);
+    const shortcuts = createFollower<ShortcutFace>(context, face => ports.shortcuts.publish(face));
+    const sensor = createFollower<SensorRate | null>(context, sensing.setRate, null);
+    const frontWindow = createFollower<boolean>(context, on => ports.fullCover.watchFrontWindow(on), false);
+    const appPrivacy = createFollower<boolean>(context, on => ports.phone.setAppPrivate(on));
     let restoring = true;
     let queued = false;
     let done = Promise.resolve();
@@ -103,7 +103,7 @@ export function createReconciler(core: Core, guard: Guard, sensing: Sensing) {
         }
         const startUnconfirmed = startPending(get());
         if (startUnconfirmed !== get().settings.guard.startUnconfirmed) {
-            keeper.save('guard', { startUnconfirmed });
+            storage.save('guard', { startUnconfirmed });
         }
         sensor.follow(sensorRate(get()));
         frontWindow.follow(wantsFrontWindow(get()));

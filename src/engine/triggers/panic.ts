@@ -1,9 +1,9 @@
 import type { PanicAction } from '../../storage/documents';
-import type { Core } from '../core';
+import type { Context } from '../context';
 import type { Touch } from '../events';
 import { mayCover } from '../guard/select';
 import { SHAKE_COOLDOWN_MS } from '../motion/shake';
-import { panicShows } from '../scene/build';
+import { panicShows } from '../outputs/scene/build';
 import type { Panic } from '../state';
 import { createRecogniser, LONG_PRESS_MS } from './release';
 import { triggerBlock } from './select';
@@ -12,7 +12,7 @@ const TEST_MS = 3000;
 const REHEARSAL_MS = 15_000;
 
 /** Starts and ends a panic. Nothing here is stored, so a panic never outlives the process. */
-export function createPanic({ get, set, store, keeper, deadlines, ports }: Core) {
+export function createPanic({ get, set, store, storage, deadlines, ports }: Context) {
     const recogniser = createRecogniser();
     const holdEnd = deadlines.alarm();
     const timeout = deadlines.alarm();
@@ -73,7 +73,7 @@ export function createPanic({ get, set, store, keeper, deadlines, ports }: Core)
         async setShakeEnabled(on: boolean): Promise<boolean> {
             const enabled = on && triggerBlock(get()) === null && (await rehearse());
             if (enabled || !on) {
-                keeper.save('panic', { enabled });
+                storage.save('panic', { enabled });
             }
             return enabled;
         },

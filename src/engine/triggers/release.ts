@@ -1,5 +1,5 @@
 import type { Release } from '../../storage/documents';
-import { distance, type Touch } from '../events';
+import { distance, type Touch } from '../inputs/touch';
 
 export const LONG_PRESS_MS = 2000;
 const TAP_MS = 500;

@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { TOASTS } from '../../constants/shell';
 import type { Settings } from '../../storage/documents';
-import type { Core } from '../core';
+import type { Context } from '../context';
 import type { SensorSample } from '../motion/sample';
 import { createShakeDetector, type ShakeReading } from '../motion/shake';
 import { createTiltDetector, type Pose, type TiltReading, type TiltRule } from '../motion/tilt';
@@ -21,7 +21,7 @@ export interface ShakeMeter extends ShakeReading {
 }
 
 /** Feeds the accelerometer to the detectors, and their verdicts to the state. */
-export function createSensing({ get, set, keeper, ports, report, safely }: Core, panic: PanicControl) {
+export function createSensing({ get, set, storage, ports, report, safely }: Context, panic: PanicControl) {
     const tilt = createTiltDetector();
     const shake = createShakeDetector();
     let stopSensor: Cancel | null = null;
@@ -55,7 +55,7 @@ export function createSensing({ get, set, keeper, ports, report, safely }: Core,
     const meter = createFeed<ShakeMeter>('shake');
 
     const saveBaseline = (pose: Pose | null) =>
-        keeper.save('tilt', { baselinePitch: pose?.pitch ?? null, baselineRoll: pose?.roll ?? 0 });
+        storage.save('tilt', { baselinePitch: pose?.pitch ?? null, baselineRoll: pose?.roll ?? 0 });
 
     /** With no baseline, the first full second supplies one. It is stored only if the shield is on. */
     function currentRule(settings: Settings['tilt']): TiltRule | null {
@@ -139,9 +139,9 @@ export function createSensing({ get, set, keeper, ports, report, safely }: Core,
         setTiltEnabled(on: boolean) {
             if (!on) {
                 set({ tilted: false });
-                keeper.save('tilt', { enabled: false, baselinePitch: null });
+                storage.save('tilt', { enabled: false, baselinePitch: null });
             } else if (triggerBlock(get()) === null) {
-                keeper.change('tilt', { enabled: true });
+                storage.change('tilt', { enabled: true });
                 rebaseline();
             }
         },

@@ -9,14 +9,14 @@ import { COVER, FULL_COVER, PRIVATE_APPS } from '../../constants/cover';
 import { countApps, privateAppsExposed } from '../../engine/cover/select';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
 import type { ScreenProps } from '../../navigation/routes';
-import { COVER_SHAPES, EDGES } from '../../storage/documents';
+import { EDGES } from '../../storage/documents';
 import { BandPreview } from './BandPreview';
 import { FullCoverNotice } from './FullCoverNotice';
 
 export function CoverScreen({ navigation }: ScreenProps<'Cover'>) {
     const { cover, settings } = useEngine();
     const now = useEngineState(state => ({
-        shape: state.settings.cover.shape,
+        shape: state.settings.cover.shape === 'whole' ? ('whole' as const) : ('window' as const),
         handleEdge: state.settings.cover.handleEdge,
         fullCover: state.phone.fullCover,
         failed: state.fullCoverFailed,
@@ -31,7 +31,7 @@ export function CoverScreen({ navigation }: ScreenProps<'Cover'>) {
                 <Block>
                     <Segmented
                         label={COVER.shape}
-                        options={COVER_SHAPES}
+                        options={['whole', 'window'] as const}
                         names={COVER.shapes}
                         value={now.shape}
                         onChange={shape => settings.save('cover', { shape })}

@@ -2,7 +2,7 @@ import { Notice } from '../../components/Notice';
 import { PRIVATE_APPS } from '../../constants/cover';
 import { privateAppsExposed } from '../../engine/cover/select';
 import { useEngineState } from '../../hooks/useEngine';
-import { useStack } from '../../navigation/routes';
+import { useStack } from '../../hooks/useStack';
 
 /** For when Full cover is off: an invitation, or a warning if private apps depend on it. */
 export function FullCoverNotice() {

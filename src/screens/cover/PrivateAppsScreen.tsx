@@ -10,7 +10,8 @@ import { PRIVATE_APPS } from '../../constants/cover';
 import { withMarkedApps } from '../../engine/apps/list';
 import { useEngineState } from '../../hooks/useEngine';
 import { useInstalledApps } from '../../hooks/useInstalledApps';
-import { type ScreenProps, useStack } from '../../navigation/routes';
+import { useStack } from '../../hooks/useStack';
+import type { ScreenProps } from '../../navigation/routes';
 import { FullCoverNotice } from './FullCoverNotice';
 
 const TONES = { always: 'good', never: 'caution' } as const;

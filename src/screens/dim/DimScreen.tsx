@@ -7,7 +7,7 @@ import { Segmented } from '../../components/Segmented';
 import { DIM, SIDE_CHECK } from '../../constants/guard';
 import { hasDim } from '../../engine/guard/select';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
-import { useStack } from '../../navigation/routes';
+import { useStack } from '../../hooks/useStack';
 import { TINTS } from '../../storage/documents';
 import { Intensity } from './Intensity';
 

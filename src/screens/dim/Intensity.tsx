@@ -4,9 +4,9 @@ import { Layers } from '../../components/icons';
 import { SettingSlider } from '../../components/SettingSlider';
 import { percent } from '../../constants/common';
 import { DIM } from '../../constants/guard';
-import { intensityLimit } from '../../engine/scene/preview';
+import { intensityLimit } from '../../engine/outputs/scene/preview';
 import { useEngineState } from '../../hooks/useEngine';
-import { useStack } from '../../navigation/routes';
+import { useStack } from '../../hooks/useStack';
 import { RANGES } from '../../storage/documents';
 
 /** The intensity slider, the system's limit on it and the way past that limit. */

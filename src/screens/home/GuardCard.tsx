@@ -10,7 +10,7 @@ import { useHost } from '../../context/host';
 import { guardStatus } from '../../engine/guard/select';
 import { useEngineState } from '../../hooks/useEngine';
 import { useLayout } from '../../hooks/useLayout';
-import { useStack } from '../../navigation/routes';
+import { useStack } from '../../hooks/useStack';
 import { RADIUS, SPACE, themed, usePalette } from '../../theme';
 import { shownMode } from './ModeDialog';
 import { PauseRow } from './PauseRow';

@@ -6,10 +6,10 @@ import { HOME } from '../../constants/guard';
 import { FILTER } from '../../constants/notifications';
 import { STATE_NAMES } from '../../constants/shell';
 import { SHAKE, TILT } from '../../constants/triggers';
-import { type FilterStatus, filterStatus } from '../../engine/filter/select';
+import { type FilterStatus, filterStatus } from '../../engine/notifications/select';
 import { type TriggerBlock, triggerStatus } from '../../engine/triggers/select';
 import { useEngineState } from '../../hooks/useEngine';
-import { useStack } from '../../navigation/routes';
+import { useStack } from '../../hooks/useStack';
 
 const NEEDS_PERMISSION: BadgeProps = { text: STATE_NAMES.needsPermission, tone: 'caution' };
 

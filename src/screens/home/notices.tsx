@@ -3,7 +3,7 @@ import { COMMON } from '../../constants/common';
 import { HOME } from '../../constants/guard';
 import { STOP_MESSAGES } from '../../constants/shell';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
-import { useStack } from '../../navigation/routes';
+import { useStack } from '../../hooks/useStack';
 
 /** Keeps the reason that the guard stopped, since its toast may never have been seen. */
 export function StopNotice() {

@@ -8,7 +8,7 @@ import { Icon } from '../../components/Icon';
 import { ExternalLink, Lock } from '../../components/icons';
 import { Row, SwitchRow } from '../../components/Row';
 import { FILTER } from '../../constants/notifications';
-import { filterStatus } from '../../engine/filter/select';
+import { filterStatus } from '../../engine/notifications/select';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
 import { TARGET } from '../../theme';
 

@@ -6,9 +6,9 @@ import { PermissionNotice } from '../../components/PermissionNotice';
 import { SwitchRow } from '../../components/Row';
 import { Segmented } from '../../components/Segmented';
 import { FILTER } from '../../constants/notifications';
-import { filterStatus } from '../../engine/filter/select';
+import { filterStatus } from '../../engine/notifications/select';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
-import { useStack } from '../../navigation/routes';
+import { useStack } from '../../hooks/useStack';
 import { HIDDEN_MODES } from '../../storage/documents';
 
 /** The filter's controls, under whatever is keeping it from working. */

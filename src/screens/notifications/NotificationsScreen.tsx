@@ -7,7 +7,7 @@ import { RestrictedHelp } from '../../components/PermissionNotice';
 import { FILTER } from '../../constants/notifications';
 import { PERMISSIONS } from '../../constants/permissions';
 import { withHiddenApps } from '../../engine/apps/list';
-import { filterStatus } from '../../engine/filter/select';
+import { filterStatus } from '../../engine/notifications/select';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
 import { useInstalledApps } from '../../hooks/useInstalledApps';
 import { AllowRow } from './AllowRow';

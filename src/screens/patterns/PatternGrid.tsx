@@ -6,7 +6,7 @@ import { SceneView } from '../../components/SceneView';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { PATTERNS } from '../../constants/guard';
-import { patternTile } from '../../engine/scene/patterns';
+import { patternTile } from '../../engine/outputs/scene/patterns';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
 import { useLayout, useSize } from '../../hooks/useLayout';
 import { PATTERN_IDS, type PatternId } from '../../storage/documents';

@@ -5,7 +5,7 @@ import { Preview } from '../../components/preview/Preview';
 import { SettingSlider } from '../../components/SettingSlider';
 import { percent } from '../../constants/common';
 import { PATTERNS } from '../../constants/guard';
-import { intensityLimit, opacityLimit } from '../../engine/scene/preview';
+import { intensityLimit, opacityLimit } from '../../engine/outputs/scene/preview';
 import { useEngineState } from '../../hooks/useEngine';
 import { RANGES } from '../../storage/documents';
 import { PatternGrid } from './PatternGrid';

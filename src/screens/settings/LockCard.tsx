@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { LOCK_SETTINGS as WORDS } from '../../constants/lock';
 import { quickMethod } from '../../engine/lock/select';
 import { useEngineState } from '../../hooks/useEngine';
-import { useStack } from '../../navigation/routes';
+import { useStack } from '../../hooks/useStack';
 import { LOCK_METHODS } from '../../storage/documents';
 import { useLockMethod } from './useLockMethod';
 

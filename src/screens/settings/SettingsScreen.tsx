@@ -6,7 +6,7 @@ import { LOCK_SETTINGS } from '../../constants/lock';
 import { ABOUT, SETTINGS, SHORTCUTS } from '../../constants/settings';
 import { TOOL_NAMES } from '../../constants/shell';
 import { useEngineState } from '../../hooks/useEngine';
-import { useStack } from '../../navigation/routes';
+import { useStack } from '../../hooks/useStack';
 import { LockCard } from './LockCard';
 
 export function SettingsScreen() {

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { LOCK_PROBLEMS, type LockResult } from '../../constants/lock';
 import { useEngine } from '../../hooks/useEngine';
-import { useStack } from '../../navigation/routes';
+import { useStack } from '../../hooks/useStack';
 import type { LockMethod } from '../../storage/documents';
 
 /** Chooses a method. If it needs a backup PIN, the choice waits for the user to come back from setting one. */

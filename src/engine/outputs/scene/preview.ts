@@ -1,5 +1,5 @@
-import { hasDim } from '../guard/select';
-import type { State } from '../state';
+import { hasDim } from '../../guard/select';
+import type { State } from '../../state';
 import { alphaCap, canvasOf, modeLayers, shapedScene, wholeScene } from './build';
 import { layersFill } from './fill';
 import type { Scene } from './types';

@@ -1,4 +1,4 @@
-import type { PatternId } from '../../storage/documents';
+import type { PatternId } from '../../../storage/documents';
 import type { Shape, Tile } from './types';
 
 type TileId = PatternId | 'specks';

@@ -1,23 +1,25 @@
-import type { Settings } from '../../storage/documents';
-import type { Core } from '../core';
-import { distance, type HandleMove, type Touch } from '../events';
-import { movedPosition } from '../scene/band';
+import type { Settings } from '../../../storage/documents';
+import type { Context } from '../../context';
+import type { Handlers } from '../../events';
+import { distance, type Touch } from '../../inputs/touch';
+import type { HandleEvent, HandleMove } from './ports';
+import { movedPosition } from './band';
 
 /** A finger that stays within this many dp has tapped. */
 const TAP_SLOP = 8;
 
 /** Dragging the handle moves the band. A tap, or a drag across the middle, sends the handle to the other edge. */
-export function createHandle({ get, keeper }: Core) {
+export function createHandle({ get, storage }: Context) {
     let drag: { from: Touch; cover: Settings['cover']; moved: boolean } | null = null;
 
     function move(how: HandleMove) {
         const { settings, phone } = get();
         const { cover } = settings;
         if (how === 'swap') {
-            keeper.save('cover', { handleEdge: cover.handleEdge === 'left' ? 'right' : 'left' });
+            storage.save('cover', { handleEdge: cover.handleEdge === 'left' ? 'right' : 'left' });
         } else {
             const step = (how === 'up' ? -0.5 : 0.5) * cover.bandHeight;
-            keeper.save('cover', { bandPosition: movedPosition(cover, phone, step) });
+            storage.save('cover', { bandPosition: movedPosition(cover, phone, step) });
         }
     }
 
@@ -31,7 +33,7 @@ export function createHandle({ get, keeper }: Core) {
         }
         drag.moved ||= distance(touch, drag.from) > TAP_SLOP;
         if (drag.moved && touch.phase !== 'cancel') {
-            keeper.change('cover', {
+            storage.change('cover', {
                 bandPosition: movedPosition(drag.cover, phone, touch.y - drag.from.y),
                 handleEdge: touch.x < phone.width / 2 ? 'left' : 'right',
             });
@@ -40,9 +42,14 @@ export function createHandle({ get, keeper }: Core) {
         }
         if (touch.phase === 'up' || touch.phase === 'cancel') {
             drag = null;
-            keeper.sync();
+            storage.sync();
         }
     }
 
-    return { move, onTouch };
+    return {
+        events: {
+            handleTouch: ({ touch }) => onTouch(touch),
+            handleMove: event => move(event.move),
+        } satisfies Handlers<HandleEvent>,
+    };
 }

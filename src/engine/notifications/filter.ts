@@ -1,7 +1,8 @@
 import type { HiddenMode } from '../../storage/documents';
 import { isAlwaysAllowed } from '../apps/packages';
-import type { Core } from '../core';
-import type { NotificationFacts } from '../events';
+import type { Context } from '../context';
+import type { Handlers } from '../events';
+import type { NotificationEvent, NotificationFacts } from './ports';
 import { createReplacements } from './replacements';
 import { filterStatus } from './select';
 import { createTally, ECHO_MS } from './tally';
@@ -21,15 +22,15 @@ function localDate(wall: number): string {
 }
 
 /** Decides what becomes of each posted notification. */
-export function createFilter(core: Core) {
-    const { get, keeper, ports, report } = core;
-    const replacements = createReplacements(core);
+export function createFilter(context: Context) {
+    const { get, storage, ports, report } = context;
+    const replacements = createReplacements(context);
     const judge = createTally();
     let lastSpared: { groupKey: string; at: number } | null = null;
 
     function count(more: number) {
         const today = localDate(ports.clock.wall());
-        keeper.save('notifications', ({ hiddenToday, counterDate }) => ({
+        storage.save('notifications', ({ hiddenToday, counterDate }) => ({
             hiddenToday: (counterDate === today ? hiddenToday : 0) + more,
             counterDate: today,
         }));
@@ -37,7 +38,7 @@ export function createFilter(core: Core) {
 
     function setAllowed({ packageName, label }: { packageName: string; label: string }, allowed: boolean) {
         const rule = { label, allowed, updatedAt: new Date(ports.clock.wall()).toISOString() };
-        keeper.save('notificationRules', ({ rules }) => ({ rules: { ...rules, [packageName]: rule } }));
+        storage.save('notificationRules', ({ rules }) => ({ rules: { ...rules, [packageName]: rule } }));
     }
 
     /** Cancelling a summary takes its children with it, so one that comes with a call or an alarm is spared too. */
@@ -73,26 +74,36 @@ export function createFilter(core: Core) {
         if (turnsGenericOn && !phone.canPost) {
             return false;
         }
-        keeper.save('notifications', change);
+        storage.save('notifications', change);
         return true;
     }
 
     return {
-        setAllowed,
-        setEnabled: (filterEnabled: boolean) => configure({ filterEnabled }),
-        setHiddenMode: (hiddenMode: HiddenMode) => configure({ hiddenMode }),
-        clearReplacements: replacements.clear,
-        onPosted(facts: NotificationFacts) {
-            const state = get();
-            const allowed = state.settings.notificationRules.rules[facts.app.packageName]?.allowed;
-            if (filterStatus(state) === 'on' && !allowed && !spares(facts)) {
-                hide(facts).catch(report);
-            }
+        actions: {
+            setAllowed,
+            setEnabled: (filterEnabled: boolean) => configure({ filterEnabled }),
+            setHiddenMode: (hiddenMode: HiddenMode) => configure({ hiddenMode }),
+            rebind: () => ports.gate.rebind(),
         },
-        checkDate() {
+        events: {
+            notification({ facts }) {
+                const state = get();
+                const allowed = state.settings.notificationRules.rules[facts.app.packageName]?.allowed;
+                if (filterStatus(state) === 'on' && !allowed && !spares(facts)) {
+                    hide(facts).catch(report);
+                }
+            },
+        } satisfies Handlers<NotificationEvent>,
+        /** Leaves nothing behind, for a reset. */
+        clear: replacements.clear,
+        /** Called at each chance to catch up: a start, an unlock, a visit, a change of date, a retry. */
+        refresh() {
             const { hiddenToday, counterDate } = get().settings.notifications;
             if (hiddenToday > 0 && counterDate !== localDate(ports.clock.wall())) {
                 count(0);
+            }
+            if (get().phone.listener === 'granted') {
+                ports.gate.rebind();
             }
         },
     };

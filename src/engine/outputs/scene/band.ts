@@ -1,5 +1,5 @@
-import { HANDLE_LABELS } from '../../constants/shell';
-import type { Settings } from '../../storage/documents';
+import { HANDLE_LABELS } from '../../../constants/shell';
+import type { Settings } from '../../../storage/documents';
 import type { Band } from './types';
 
 const HANDLE_SIZE = 48;

@@ -1,12 +1,12 @@
 import equal from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
-import { createKeeper } from '../storage/keeper';
+import { createStoredSettings } from '../storage/settings';
 import { createDeadlines } from './deadlines';
 import type { Ports } from './ports';
 import { initialState, type State } from './state';
 
 /** What every part of the engine works with: the ports, the state, the stored settings and time. */
-export function createCore(ports: Ports) {
+export function createContext(ports: Ports) {
     const store = createStore<State>(() => ({
         ...initialState(ports.phone.status()),
         shift: Math.floor(ports.clock.wall()) % 997,
@@ -30,7 +30,7 @@ export function createCore(ports: Ports) {
         }
     }
 
-    const keeper = createKeeper({
+    const storage = createStoredSettings({
         store: ports.settings,
         clock: ports.clock,
         onSettings: settings => store.setState({ settings }),
@@ -39,7 +39,7 @@ export function createCore(ports: Ports) {
     });
     const deadlines = createDeadlines(ports.clock, safely);
 
-    return { ports, store, get: store.getState, set, keeper, deadlines, report, safely };
+    return { ports, store, get: store.getState, set, storage, deadlines, report, safely };
 }
 
-export type Core = ReturnType<typeof createCore>;
+export type Context = ReturnType<typeof createContext>;

@@ -16,7 +16,7 @@ export interface StorageHealth {
 export type Edit<Name extends DocumentName> =
     Partial<Settings[Name]> | ((document: Settings[Name]) => Partial<Settings[Name]>);
 
-interface KeeperOptions {
+interface Options {
     store: SettingsStore;
     clock: Clock;
     onSettings(settings: Settings): void;
@@ -25,7 +25,7 @@ interface KeeperOptions {
 }
 
 /** Holds the settings in memory and keeps storage in step, one pass at a time. */
-export function createKeeper({ store, clock, onSettings, onHealth, report }: KeeperOptions) {
+export function createStoredSettings({ store, clock, onSettings, onHealth, report }: Options) {
     let settings = DEFAULTS;
     const dirty = new Set<DocumentName>();
     /** An unread document is never written. Its edits wait here, to be made again on top of what is stored. */

@@ -1,4 +1,4 @@
-import type { PatternId, Tint } from '../../storage/documents';
+import type { PatternId, Tint } from '../../../storage/documents';
 import { patternTile } from './patterns';
 import type { Fill, Paint, Pattern, Tile } from './types';
 

@@ -1,8 +1,8 @@
-import { PANIC_WORDS } from '../../constants/shell';
-import { type Mode, RANGES } from '../../storage/documents';
-import { fullCoverOn } from '../cover/select';
-import { hasDim, hasPattern, mayCover, restingReason } from '../guard/select';
-import { inUse, type Panic, type State } from '../state';
+import { PANIC_WORDS } from '../../../constants/shell';
+import { type Mode, RANGES } from '../../../storage/documents';
+import { fullCoverOn } from '../../cover/select';
+import { hasDim, hasPattern, mayCover, restingReason } from '../../guard/select';
+import { inUse, type Panic, type State } from '../../state';
 import { bandLayout } from './band';
 import { type Canvas, type Layers, layersFill, MAX_ALPHA, surroundFill, TINT_COLORS } from './fill';
 import type { Fill, Scene } from './types';

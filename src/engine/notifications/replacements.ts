@@ -1,5 +1,5 @@
 import { REPLACEMENT_TITLE } from '../../constants/shell';
-import type { Core } from '../core';
+import type { Context } from '../context';
 import type { Replacement } from '../ports';
 
 /** Android keeps as few as 25 notifications from one app, and drops posts past five a second. */
@@ -7,7 +7,7 @@ const SLOTS = 20;
 const POST_GAP_MS = 500;
 
 /** Keeps one "New notification" for each source app, posted no faster than Android accepts. */
-export function createReplacements({ ports, deadlines, report }: Core) {
+export function createReplacements({ ports, deadlines, report }: Context) {
     /** By package, least recently used first. */
     const slots = new Map<string, number>();
     const queued = new Map<number, Replacement>();

@@ -1,0 +1,29 @@
+/** `alpha` is the pixel's own. What reaches the eye is that times the Scene's `windowAlpha`. */
+export interface Paint {
+    color: string;
+    alpha: number;
+}
+
+export type Shape =
+    | { kind: 'rect'; x: number; y: number; width: number; height: number }
+    | { kind: 'circle'; x: number; y: number; radius: number }
+    | { kind: 'polygon'; points: [x: number, y: number][] };
+
+/** A square that repeats. Shapes may overlap each other and its edges, where they are clipped. */
+export interface Tile {
+    size: number;
+    shapes: Shape[];
+}
+
+export interface Pattern {
+    tile: Tile;
+    /** Replaces the ground under the shapes, so overlaps add nothing. Never more transparent than the ground. */
+    mark: Paint;
+    offsetX: number;
+    offsetY: number;
+}
+
+export interface Fill {
+    ground: Paint;
+    pattern: Pattern | null;
+}

@@ -1,0 +1,15 @@
+import type { Touch } from '../../inputs/touch';
+import type { Scene } from './types';
+
+export interface OverlayController {
+    /** Replaces whatever is shown, on either host, and resolves once drawn. A rejection leaves no window. */
+    show(scene: Scene): Promise<void>;
+    hide(): Promise<void>;
+    /** Proves that the engine is alive; see the `panicAbandoned` event. */
+    acknowledgeTouch(): void;
+}
+
+export type HandleMove = 'up' | 'down' | 'swap';
+
+/** A finger, or a screen reader's action, on the reading window. */
+export type HandleEvent = { type: 'handleTouch'; touch: Touch } | { type: 'handleMove'; move: HandleMove };
