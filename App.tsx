@@ -4,22 +4,20 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { type BackButton, type Host, HostContext } from './src/context/host';
 import { MotionProvider } from './src/context/motion';
+import { appIsDark } from './src/engine/inputs/phoneStatus';
 import type { State } from './src/engine/state';
 import { useEngineState } from './src/hooks/useEngine';
 import { Gate } from './src/navigation/Gate';
 import { type Scheme, SchemeContext } from './src/theme';
 
-function schemeOf({ settings, phone }: State): Scheme {
-    const system = phone.dark ? 'dark' : 'light';
-    return settings.app.appearance === 'system' ? system : settings.app.appearance;
-}
+const schemeOf = (state: State): Scheme => (appIsDark(state) ? 'dark' : 'light');
 
 interface ScreensProps {
     StatusBar: ComponentType<StatusBarProps>;
 }
 
 function Screens({ StatusBar }: ScreensProps) {
-    const scheme = useEngineState(state => (state.ready ? schemeOf(state) : null));
+    const scheme = useEngineState(state => (state.launch.ready ? schemeOf(state) : null));
     return (
         scheme && (
             <SchemeContext value={scheme}>

@@ -1,6 +1,6 @@
 import { PACKAGES, REBIND_MS } from '../../dev/phone';
 import { STOP_MESSAGES } from '../../src/constants/shell';
-import { guardStatus } from '../../src/engine/guard/select';
+import { guardStatus } from '../../src/engine/protection/resolve';
 import { actionsOf, coldPhone, GUARD_ON, openPhone } from './phones';
 
 const expectStopped = (phone, reason) => {
@@ -17,7 +17,7 @@ const expectRunning = phone => {
 describe('the master switch', () => {
     test('stays off without the overlay permission', async () => {
         const phone = await openPhone({}, { granted: [] });
-        await phone.act(() => phone.app.guard.setOn(true));
+        await phone.act(() => phone.app.send('on'));
         await phone.act(() => phone.grant('overlay'));
         expect(guardStatus(phone.engineState())).toBe('off');
         expect(phone.state.scene).toBeNull();
@@ -25,7 +25,7 @@ describe('the master switch', () => {
 
     test('covers other apps with a notification, whose Off ends both', async () => {
         const phone = await openPhone();
-        await phone.act(() => phone.app.guard.setOn(true));
+        await phone.act(() => phone.app.send('on'));
         await phone.act(() => phone.openApp(PACKAGES.messages));
         expectRunning(phone);
         expect(actionsOf(phone)).toEqual(['off', 'pause', 'windowOn']);
@@ -45,7 +45,7 @@ describe('the master switch', () => {
     test('ends on the last of many quick flips, however slow the phone', async () => {
         const phone = await openPhone({}, { faults: { overlay: { lagMs: 300 }, service: { lagMs: 700 } } });
         for (const on of [true, false, true, false, true]) {
-            phone.app.guard.setOn(on);
+            phone.app.send(on ? 'on' : 'off');
             await phone.advance(200);
         }
         await phone.advance(3000);
@@ -109,7 +109,7 @@ describe('coming back', () => {
         ['process death, when the tile comes into view', phone => [phone.kill(), phone.openShade()]],
     ])('the guard is there after %s', async (_, disturb) => {
         const phone = await openPhone({}, { tileAdded: true });
-        await phone.act(() => phone.app.guard.setOn(true));
+        await phone.act(() => phone.app.send('on'));
         await phone.act(() => disturb(phone));
         expectRunning(phone);
     });
@@ -139,7 +139,7 @@ describe('coming back', () => {
 
     test("a crash on the user's own tap is not repeated by opening the app", async () => {
         const phone = await openPhone({}, { serviceCrashes: true });
-        await phone.act(() => phone.app.guard.setOn(true));
+        await phone.act(() => phone.app.send('on'));
         await phone.act(() => phone.openApp());
         expectStopped(phone, 'service');
     });
@@ -153,7 +153,7 @@ describe('coming back', () => {
         expect(phone.calls['service.run']).toBe(1);
         expectStopped(phone, 'service');
         phone.configure({ serviceCrashes: false });
-        await phone.act(() => phone.app.guard.setOn(true));
+        await phone.act(() => phone.app.send('on'));
         expectRunning(phone);
     });
 });
@@ -165,7 +165,7 @@ describe('when Android says no', () => {
         await phone.restart();
         await phone.act(() => phone.grant('overlay'));
         expectStopped(phone, 'permission');
-        await phone.act(() => phone.app.guard.setOn(true));
+        await phone.act(() => phone.app.send('on'));
         expect(phone.storedDocument('guard').stopReason).toBeNull();
     });
 
@@ -181,7 +181,7 @@ describe('when Android says no', () => {
 
     test.each(['service', 'overlay'])('a refused %s turns the guard off and says so', async part => {
         const phone = await openPhone({}, { faults: { [part]: { fail: true } } });
-        await phone.act(() => phone.app.guard.setOn(true));
+        await phone.act(() => phone.app.send('on'));
         expectStopped(phone, part);
         expect(phone.pendingTimers).toBe(0);
     });
@@ -189,7 +189,7 @@ describe('when Android says no', () => {
     test('a window that would not go is removed on a later try', async () => {
         const phone = await openPhone(GUARD_ON);
         phone.setFault('overlay', { fail: true });
-        await phone.act(() => phone.app.guard.setOn(false));
+        await phone.act(() => phone.app.send('off'));
         phone.setFault('overlay');
         await phone.advance(5000);
         expect(phone.state.scene).toBeNull();

@@ -1,5 +1,6 @@
 import { createPhone, digestPin, READING_PITCH, TEST_PIN } from '../../dev/phone';
 import { startEngine } from '../../src/engine';
+import { resolve } from '../../src/engine/protection/resolve';
 
 const made = [];
 
@@ -21,6 +22,7 @@ export function newPhone(settings = {}, options = {}) {
     });
     return Object.assign(phone, {
         engineState: () => phone.app.store.getState(),
+        protection: () => resolve(phone.app.store.getState()),
         storedDocument: name => JSON.parse(phone.state.stored[name]),
         /** Does something, and lets its effects land. */
         async act(action) {
@@ -45,6 +47,13 @@ export function coldPhone(settings, options) {
 export async function openPhone(settings = {}, options = {}) {
     const phone = coldPhone(settings, options);
     await phone.act(() => phone.openApp());
+    return phone;
+}
+
+/** Opens Sidelong and then another app, over which the guard has its full strength. */
+export async function phoneIn(packageName, settings = {}, options = {}) {
+    const phone = await openPhone(settings, options);
+    await phone.act(() => phone.openApp(packageName));
     return phone;
 }
 

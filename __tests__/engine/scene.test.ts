@@ -72,8 +72,8 @@ test('the pattern lies somewhere new each time it is shown, and keeps still unde
         const before = offset();
         await phone.act(() => phone.app.settings.adjust('dim', { intensity: 30 + i }));
         expect(offset()).toBe(before);
-        await phone.act(() => (i % 2 ? phone.app.guard.setOn(false) : phone.screenOff()));
-        await phone.act(() => (i % 2 ? phone.app.guard.setOn(true) : phone.unlock()));
+        await phone.act(() => (i % 2 ? phone.app.send('off') : phone.screenOff()));
+        await phone.act(() => (i % 2 ? phone.app.send('on') : phone.unlock()));
         expect(offset()).not.toBe(before);
     }
 });

@@ -1,4 +1,4 @@
-import { guardStatus } from '../../src/engine/guard/select';
+import { guardStatus } from '../../src/engine/protection/resolve';
 import { alphas, coldPhone, GUARD_ON, openPhone } from './phones';
 
 const tool = shortcutTool => ({ app: { shortcutTool }, dim: { intensity: 50 }, pattern: { opacity: 10 } });

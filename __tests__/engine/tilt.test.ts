@@ -1,6 +1,6 @@
 import { PACKAGES, READING_PITCH } from '../../dev/phone';
 import { TOASTS } from '../../src/constants/shell';
-import { triggerStatus } from '../../src/engine/triggers/select';
+import { triggerStatus } from '../../src/engine/protection/triggers';
 import { actionsOf, alphas, openPhone, tiltBy } from './phones';
 
 async function shielded({ tilt, ...settings } = {}, options = {}) {
@@ -55,7 +55,7 @@ describe('only adds cover', () => {
         await phone.act(() => phone.tapAction('pause'));
         await tiltBy(phone, -40);
         expect(alphas(phone.state.scene)).toEqual([0.8, 0.8]);
-        phone.app.guard.resume();
+        phone.app.send('resume');
         phone.app.settings.save('dim', { intensity: 45 });
         await tiltBy(phone, 0);
         expect(alphas(phone.state.scene)).toEqual([0.45]);

@@ -52,7 +52,7 @@ describe('the overlay window', () => {
         }
         await phone.advance(1);
         expect(phone.state.scene).toBe(left);
-        expect(phone.app.heard('panicAbandoned')).toHaveLength(abandoned);
+        expect(phone.app.heard('windowsAbandoned')).toHaveLength(abandoned);
     });
 });
 

@@ -26,6 +26,8 @@ export class Device {
     private readonly exemptUntil = { service: -1, launch: -1 };
     private lastId = 0;
     private stopRebind?: Cancel;
+    private stopAlarm?: Cancel;
+    readonly crashTimes: number[] = [];
 
     constructor(
         initial: PhoneState,
@@ -78,6 +80,12 @@ export class Device {
         if (state.appPrivate && !state.veiled && appState(state) !== 'visible') {
             this.store.setState({ veiled: true });
         }
+    }
+
+    setAlarm(inMs: number | null) {
+        this.stopAlarm?.();
+        this.stopAlarm =
+            inMs === null ? undefined : this.timeline.at(this.timeline.now() + inMs, () => this.wake({ type: 'wake' }));
     }
 
     exempt(...kinds: ('service' | 'launch')[]) {

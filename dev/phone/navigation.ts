@@ -1,12 +1,28 @@
 import type { FrontWindow } from '../../src/engine/events';
 import { PACKAGES } from './apps';
 import type { Device } from './device';
+import type { AppProcess } from './process';
 import type { SettingsPage } from './state';
 
 function announce(device: Device, packageName: string, kind: FrontWindow['kind']) {
     if (device.state.fullCoverBound && device.state.watchingFront) {
         device.wake({ type: 'frontWindow', window: { packageName, kind } });
     }
+}
+
+/** The app in front redraws something about once a second. */
+export function watchSignsOfLife(process: AppProcess, apps: string[]) {
+    process.stopSigns?.();
+    process.stopSigns =
+        apps.length === 0
+            ? undefined
+            : process.after(1000, () => {
+                  const { front, fullCoverBound, screenOn } = process.device.state;
+                  watchSignsOfLife(process, apps);
+                  if (fullCoverBound && screenOn && apps.includes(front)) {
+                      process.post({ type: 'signOfLife', packageName: front });
+                  }
+              });
 }
 
 /** Behind the keyguard, the app waits for the phone to be unlocked. */
@@ -28,7 +44,7 @@ export function launch(device: Device, packageName: string) {
     if (ours) {
         device.wake();
     }
-    announce(device, packageName, 'activity');
+    announce(device, packageName, packageName === PACKAGES.launcher ? 'home' : 'activity');
 }
 
 export function openPage(device: Device, page: SettingsPage | null) {

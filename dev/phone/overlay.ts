@@ -32,6 +32,16 @@ export function overlayPort(process: AppProcess): OverlayController {
         show: scene => process.request('overlay.show', 'overlay', () => add(scene), remove),
         hide: () => process.request('overlay.hide', 'overlay', remove),
         acknowledgeTouch: () => process.call('overlay.acknowledgeTouch', () => calmWatchdog(process)),
+        repeatTouch: () =>
+            process.call(
+                'overlay.repeatTouch',
+                () =>
+                    process.finger &&
+                    process.post({
+                        type: 'panicTouch',
+                        touch: { ...process.finger, phase: 'move', t: process.device.uptime() },
+                    }),
+            ),
     };
 }
 
@@ -54,9 +64,10 @@ export function touchActions(device: Device) {
         touchPanic(phase: Touch['phase'], at?: Partial<Touch>) {
             const process = sendTo('panic', { type: 'panicTouch', touch: touch(phase, at) });
             if (process) {
+                process.finger = phase === 'down' || phase === 'move' ? touch(phase, at) : undefined;
                 process.stopWatchdog ??= process.after(WATCHDOG_MS, () => {
                     setWindow(process, null);
-                    process.post({ type: 'panicAbandoned' });
+                    process.post({ type: 'windowsAbandoned' });
                 });
             }
         },

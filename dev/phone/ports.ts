@@ -2,7 +2,7 @@ import type { Phone, Ports, SettingsStore } from '../../src/engine/ports';
 import { launchableApps, PACKAGES } from './apps';
 import type { Device } from './device';
 import { sensorsPort } from './motion';
-import { launch, openPage } from './navigation';
+import { launch, openPage, watchSignsOfLife } from './navigation';
 import { gatePort } from './notifications';
 import { overlayPort } from './overlay';
 import type { AppProcess } from './process';
@@ -71,6 +71,9 @@ function phonePort(process: AppProcess): Phone {
             process.call('phone.setAppPrivate', () =>
                 device.set({ appPrivate: on, veiled: on && device.state.veiled }),
             ),
+        closeShade: () => process.call('phone.closeShade', () => device.set({ shadeOpen: false })),
+        crashTimes: () => device.crashTimes,
+        setAppDark: () => process.call('phone.setAppDark', () => {}),
         revealApp: () => process.call('phone.revealApp', () => device.set({ veiled: false })),
         toast: text =>
             process.call('phone.toast', () => {
@@ -92,9 +95,15 @@ export function createPorts(process: AppProcess, iconFor: (packageName: string) 
             list: () => process.request('apps.list', 'apps', () => launchableApps(device.state.appCount)),
             icon: packageName => process.request('apps.icon', 'apps', () => iconFor(packageName)),
         },
-        clock: { now: () => device.uptime(), wall: () => device.wall(), delay: (ms, run) => process.delay(ms, run) },
+        clock: {
+            now: () => device.uptime(),
+            wall: () => device.wall(),
+            delay: (ms, run) => process.delay(ms, run),
+            setAlarm: inMs => process.call('clock.setAlarm', () => device.setAlarm(inMs)),
+        },
         fullCover: {
             watchFrontWindow: on => process.call('fullCover.watchFrontWindow', () => device.set({ watchingFront: on })),
+            watchSignsOfLife: apps => process.call('fullCover.watchSignsOfLife', () => watchSignsOfLife(process, apps)),
             switchOff: () => process.call('fullCover.switchOff', () => revoke(device, 'fullCover')),
         },
         gate: gatePort(process),

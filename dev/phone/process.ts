@@ -1,4 +1,4 @@
-import type { Command, PhoneEvent, PhoneStatus } from '../../src/engine/events';
+import type { Command, PhoneEvent, PhoneStatus, Touch } from '../../src/engine/events';
 import type { SensorSample } from '../../src/engine/motion/sample';
 import type { Cancel } from '../../src/engine/ports';
 import type { Device } from './device';
@@ -20,6 +20,9 @@ export class AppProcess {
     onSample?: (sample: SensorSample) => void;
     onAnswer?: (answer: Answer) => void;
     stopWatchdog?: Cancel;
+    stopSigns?: Cancel;
+    /** The finger that is on the panic window. */
+    finger?: Touch;
     readonly timers = new Set<Timer>();
     /** Writes on their way to the disk, oldest first. */
     readonly writes: (() => void)[] = [];

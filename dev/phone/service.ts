@@ -14,6 +14,7 @@ function start(device: Device, notice: ServiceNotice) {
         throw new Error('ForegroundServiceStartNotAllowedException');
     }
     if (state.serviceCrashes) {
+        device.crashTimes.push(device.wall());
         device.kill();
     } else {
         device.set({ notice });
@@ -39,6 +40,7 @@ export function servicePort(process: AppProcess): GuardService {
                 }
             }),
         stop: () => alone('service.stop', () => device.set({ notice: null })),
+        warn: warning => process.request('service.warn', 'shortcuts', () => device.set({ warning })),
         onAction: handle => process.call('service.onAction', () => (process.onAction = handle)),
     };
 }

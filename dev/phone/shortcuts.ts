@@ -38,7 +38,7 @@ export function shortcutsPort(process: AppProcess): Shortcuts {
 
 export function shortcutActions(device: Device) {
     const tap = (face: ShortcutFace | null) => {
-        device.wake({ type: 'command', command: face?.active ? 'shortcutOff' : 'shortcutOn' });
+        device.wake({ type: 'command', command: face?.command ?? 'shortcutOn' });
         if (face?.opensApp) {
             launch(device, PACKAGES.sidelong);
         }

@@ -1,4 +1,4 @@
-import type { NotificationFacts } from '../../src/engine/events';
+import type { NotificationFacts, Zone } from '../../src/engine/events';
 import type { Rotation } from '../../src/engine/motion/sample';
 import type {
     QuickMethod,
@@ -52,7 +52,8 @@ export interface Posted {
 }
 
 /** The hardware and the system's settings: whatever `configure` may change at any moment. */
-export interface PhoneConfig {
+export interface PhoneConfig extends Zone {
+    uses24Hour: boolean;
     android: 11 | 16;
     dark: boolean;
     rotation: Rotation;
@@ -131,6 +132,8 @@ export interface BootState {
     shade: readonly Posted[];
     replacements: readonly Replacement[];
     widget: ShortcutFace | null;
+    /** Sidelong's notification for when its service is down. */
+    warning: ServiceNotice | null;
 }
 
 export interface PhoneState extends PhoneData, BootState, ProcessState {
@@ -155,6 +158,10 @@ export const SCREEN_HEIGHTS: Record<number, number> = { 320: 640, 360: 780, 412:
 
 export const FACTORY_DATA: PhoneData = {
     android: 16,
+    uses24Hour: true,
+    utcOffsetMs: 0,
+    nextOffsetAt: null,
+    nextOffsetMs: 0,
     dark: false,
     rotation: 0,
     width: 360,
@@ -211,6 +218,7 @@ export const FRESH_BOOT: BootState = {
     shade: [],
     replacements: [],
     widget: null,
+    warning: null,
 };
 
 export const NEW_PHONE: PhoneState = {

@@ -10,14 +10,14 @@ import { keepFocus } from './textFields';
 const HANDLE_MOVES: HandleMove[] = ['up', 'down', 'swap'];
 
 /** Offsets, unlike client coordinates, are still in dp while the phone is scaled and tipped. */
-function locate({ nativeEvent, timeStamp }: PointerEvent): Partial<Touch> {
+function locate({ nativeEvent }: PointerEvent): Partial<Touch> {
     let { offsetX: x, offsetY: y } = nativeEvent;
     for (let at = nativeEvent.target; at instanceof HTMLElement && !at.matches('.screen'); at = at.offsetParent) {
         x += at.offsetLeft;
         y += at.offsetTop;
     }
     const under = document.elementFromPoint(nativeEvent.clientX, nativeEvent.clientY);
-    return { x, y, t: timeStamp, onClose: Boolean(under?.closest('.crash button')) };
+    return { x, y, onClose: Boolean(under?.closest('.crash button')) };
 }
 
 /** As the native windows do, forwards the first finger and takes no focus. A second finger cancels it. */

@@ -1,8 +1,17 @@
 import ts from 'typescript';
-import { COMMANDS } from '../../src/engine/events';
+import { COMMAND_IDS } from '../../src/engine/protection/commands';
 import { captures, KOTLIN, missing, read, type Files } from './project';
 
-const CONTRACT = ['src/engine/events.ts', 'src/engine/ports.ts', 'src/engine/scene/types.ts'];
+const CONTRACT = [
+    'src/engine/events.ts',
+    'src/engine/ports.ts',
+    'src/engine/inputs/touch.ts',
+    'src/engine/notifications/ports.ts',
+    'src/engine/protection/surface.ts',
+    'src/engine/outputs/scene/paint.ts',
+    'src/engine/outputs/scene/ports.ts',
+    'src/engine/outputs/scene/types.ts',
+];
 
 /** The one-word strings in each of these files are exactly the field names and values of its types. */
 const SPELLED_IN: Record<string, string[]> = {
@@ -10,11 +19,22 @@ const SPELLED_IN: Record<string, string[]> = {
     'notifications/NotificationFacts.kt': ['NotificationFacts'],
     'overlay/Finger.kt': ['Touch'],
     'overlay/FullCoverService.kt': ['FrontWindow'],
-    'overlay/Scene.kt': ['Scene', 'Host', 'Fill', 'Paint', 'Pattern', 'Band', 'Handle', 'HandleMove', 'PanicFace'],
+    'overlay/Scene.kt': [
+        'Scene',
+        'Host',
+        'Fill',
+        'Paint',
+        'Pattern',
+        'Band',
+        'Surround',
+        'Handle',
+        'HandleMove',
+        'PanicFace',
+    ],
     'overlay/TileShaders.kt': ['Tile', 'Shape'],
     'shortcuts/AddRequests.kt': ['AddResult'],
-    'system/Events.kt': ['PhoneEvent'],
-    'system/PhoneStatus.kt': ['PhoneStatus'],
+    'system/Events.kt': ['PhoneEvent', 'PanicEvent', 'HandleEvent', 'NotificationEvent'],
+    'system/PhoneStatus.kt': ['PhoneStatus', 'Zone'],
     'system/SystemPages.kt': ['SystemPage'],
 };
 
@@ -38,6 +58,6 @@ export function checkContract(main: Files): string[] {
             const words = types.filter(type => names.includes(type.name.text)).flatMap(wordsIn);
             return [...missing(words, spelled(file)).map(word => `${file} lacks "${word}"`), ...unknown(file, words)];
         }),
-        ...unknown('shortcuts/ShortcutFace.kt', COMMANDS),
+        ...unknown('shortcuts/ShortcutFace.kt', COMMAND_IDS),
     ];
 }

@@ -1,5 +1,5 @@
 import { MISSING_LAYER } from '../constants/guard';
-import { hasDim, hasPattern } from '../engine/guard/select';
+import { hasDim, hasPattern } from '../engine/protection/profile';
 import { useEngine, useEngineState } from '../hooks/useEngine';
 import { Notice } from './Notice';
 

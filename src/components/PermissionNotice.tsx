@@ -1,7 +1,7 @@
 import { COMMON } from '../constants/common';
-import { PERMISSIONS, RESTRICTED } from '../constants/permissions';
-import { isGranted } from '../engine/permissions';
-import type { Permission } from '../engine/state';
+import { PERMISSIONS, POST_BLOCKED, RESTRICTED } from '../constants/permissions';
+import { OWN_PACKAGE } from '../engine/apps/packages';
+import { isGranted, type Permission } from '../engine/inputs/permissions';
 import { useEngine, useEngineState } from '../hooks/useEngine';
 import { Button } from './Button';
 import { Block, Card, Hint } from './Card';
@@ -16,18 +16,22 @@ interface RestrictedHelpProps {
 /** Appears once the user has come back from Android's page without the permission. */
 export function RestrictedHelp({ permission }: RestrictedHelpProps) {
     const { permissions } = useEngine();
-    if (!useEngineState(state => state.ungranted.includes(permission))) {
+    if (!useEngineState(state => state.permissions.ungranted.includes(permission))) {
         return null;
     }
+    const { title, steps, action, onPress } =
+        permission === 'post'
+            ? { ...POST_BLOCKED, onPress: () => permissions.openNotificationSettings(OWN_PACKAGE) }
+            : { ...RESTRICTED, action: COMMON.appInfo, onPress: () => permissions.openPage('appInfo') };
     return (
         <Card>
             <Block>
                 <Text role="heading" accessibilityLiveRegion="polite" variant="strong">
-                    {RESTRICTED.title}
+                    {title}
                 </Text>
-                <Hint>{RESTRICTED.steps}</Hint>
+                <Hint>{steps}</Hint>
                 {permission === 'overlay' && <Hint>{RESTRICTED.lowMemory}</Hint>}
-                <Button kind="soft" icon={ExternalLink} label={COMMON.appInfo} onPress={permissions.openAppInfo} />
+                <Button kind="soft" icon={ExternalLink} label={action} onPress={onPress} />
             </Block>
         </Card>
     );

@@ -2,6 +2,7 @@ export const percent = (value: number) => `${value}\u00a0%`;
 export const degrees = (value: number) => `${value}°`;
 export const milliseconds = (value: number) => `${value}\u00a0ms`;
 export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+export const listed = (names: string[]) => [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
 
 export const COMMON = {
     appName: 'Sidelong',

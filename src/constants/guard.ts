@@ -1,36 +1,5 @@
-import type { Reason } from '../engine/guard/select';
-import type { Mode, PatternId, Tint } from '../storage/documents';
+import type { PatternId, Tint } from '../storage/documents';
 import { percent } from './common';
-
-export const HOME = {
-    reasons: {
-        panic: 'A panic is covering the screen',
-        tilt: 'Tilt Shield is covering the screen',
-        paused: 'The guard is paused',
-        privateApp: 'Covered for a private app',
-        never: 'Lifted for an app you never guard',
-        guard: 'Your screen is guarded',
-        off: 'Your screen is not guarded',
-    } satisfies Record<Reason, string>,
-    mode: 'Mode',
-    modeDetails: {
-        dim: 'An even, darker layer',
-        pattern: 'Marks that break up text',
-        both: 'The pattern on top of the dim',
-    } satisfies Record<Mode, string>,
-    pause: 'Pause for 2 minutes',
-    pauseDetail: 'For screenshots, and for apps that ignore taps under a cover.',
-    resumesIn: (seconds: number) =>
-        `Comes back by itself in ${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`,
-    turnOnAgain: 'Turn on again',
-    cannotPost: 'The guard works without this permission, but your shade has no Off or Pause button.',
-    nothingShown: {
-        title: 'The dim is set to 0 %',
-        body: 'The guard is on, but has nothing to draw.',
-        action: 'Open Dim',
-    },
-    statuses: { noSensor: 'No sensor', halted: 'Stopped', notConnected: 'Not connected', unreadable: 'Not hiding' },
-};
 
 export const PREVIEW = {
     off: 'Off',

@@ -1,6 +1,7 @@
 import type { Command } from '../engine/events';
-import { PIN_LENGTH } from '../engine/lock/pin';
 import { counted } from './common';
+
+export const PIN_LENGTH = { min: 4, max: 8 };
 
 const LENGTH = `${PIN_LENGTH.min} to ${PIN_LENGTH.max} digits`;
 
@@ -46,14 +47,11 @@ export const LOCK = {
     pending: {
         off: 'Unlock to turn the guard off',
         pause: 'Unlock to pause the guard',
-        resume: 'Unlock to resume the guard',
-        disarm: 'Unlock to switch the triggers off',
-        rebaseline: 'Unlock to set a new reading angle',
-        windowOn: 'Unlock to use the reading window',
+        lighter: 'Unlock to lighten the cover',
         windowOff: 'Unlock to leave the reading window',
-        shortcutOn: 'Unlock to change the cover',
-        shortcutOff: 'Unlock to turn the guard off',
-    } satisfies Record<Command, string>,
+        snooze: 'Unlock to snooze the triggers',
+        removeLayer: 'Unlock to take that layer off',
+    } as Partial<Record<Command, string>>,
     use: { biometric: 'Use biometrics', device: 'Use screen lock' },
     forgot: 'Forgot PIN',
     recover: {
@@ -86,4 +84,10 @@ export const LOCK_SETTINGS = {
     pinSet: 'Set',
     pinNotSet: 'Not set',
     remove: { title: 'Remove PIN', detail: 'Turns Privacy Lock off' },
+};
+
+export const PROMPT_TITLES = {
+    unlock: 'Unlock Sidelong',
+    enrol: 'Confirm to use this for Sidelong',
+    recover: 'Confirm to set a new PIN',
 };

@@ -1,9 +1,11 @@
 import { counted } from './common';
-import { REPLACEMENT_TITLE } from './shell';
+
+export const REPLACEMENT_TITLE = 'New notification';
 
 const GENERIC = `“${REPLACEMENT_TITLE}”`;
 
 export const FILTER = {
+    badges: { notConnected: 'Not connected', unreadable: 'Not hiding' },
     title: 'Notifications',
     subtitle: 'Choose who may interrupt you',
     toggle: 'Hide notifications',

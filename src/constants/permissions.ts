@@ -23,3 +23,9 @@ export const RESTRICTED = {
         'choose “Allow restricted settings”, then try again.',
     lowMemory: 'Android Go phones do not offer it at all.',
 };
+
+export const POST_BLOCKED = {
+    title: 'Android may not ask again',
+    steps: 'You can allow Sidelong’s notifications in Settings at any time.',
+    action: 'Open Settings',
+};

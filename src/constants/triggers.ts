@@ -1,4 +1,4 @@
-import type { TriggerBlock } from '../engine/triggers/select';
+import type { Release } from '../storage/documents';
 import { counted, degrees } from './common';
 
 export const TRIGGERS = {
@@ -7,9 +7,7 @@ export const TRIGGERS = {
     blocks: {
         noSensor: 'Off: no motion sensor is working',
         needsPermission: 'Off: needs permission to draw over other apps',
-        halted: 'Off: Android stopped Sidelong',
-    } satisfies Record<TriggerBlock, string>,
-    halted: { title: 'Android stopped Sidelong', body: 'Your triggers keep their settings, and can start again.' },
+    },
 };
 
 export const TILT = {
@@ -57,4 +55,14 @@ export const SHAKE = {
         counted: (shakes: number) => `${counted(shakes, 'shake')} counted`,
         force: (g: number) => `${g.toFixed(1)}\u00a0g`,
     },
+};
+
+export const PANIC_WORDS = {
+    release: 'Uncover the screen',
+    crashTitle: 'App has stopped',
+    crashClose: 'Close',
+    hints: {
+        doubleTap: 'Try the way out:\ndouble-tap anywhere',
+        longPress: 'Try the way out:\npress and hold for 2 seconds',
+    } satisfies Record<Release, string>,
 };

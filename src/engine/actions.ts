@@ -2,22 +2,26 @@ import type { Settings } from '../storage/documents';
 import type { Edit } from '../storage/settings';
 import { listApps } from './apps/list';
 import type { Context } from './context';
-import type { Parts } from './parts';
+import type { Modules } from './modules';
+import { createAppRuleActions, createModeActions } from './protection/choices';
+import { createReset } from './reset';
 
 /** The fields that a screen may set as they are, because no rule hangs on the change. */
 export interface Plain {
     dim: Settings['dim'];
     pattern: Settings['pattern'];
     cover: Settings['cover'];
-    tilt: Pick<Settings['tilt'], 'angleDeg' | 'holdMs' | 'action' | 'sideways'>;
-    panic: Omit<Settings['panic'], 'enabled'>;
-    app: Settings['app'];
+    tilt: Pick<Settings['tilt'], 'angleDeg' | 'holdMs' | 'action' | 'sideways' | 'keepAngle'>;
+    panic: Pick<Settings['panic'], 'action' | 'sensitivity'>;
+    app: Omit<Settings['app'], 'shortcutTool'>;
 }
 
 /** Everything that the screens can do. */
-export function createActions({ set, storage, ports }: Context, parts: Parts) {
-    const { filter, frontApp, guard, lock, panic, permissions, sensing } = parts;
+export function createActions(context: Context, modules: Modules) {
+    const { storage, ports } = context;
     return {
+        /** The same commands, down the same path, as the tile and the notification send. */
+        send: modules.commands.send,
         settings: {
             save: <Name extends keyof Plain>(name: Name, fields: Partial<Plain[Name]>) =>
                 storage.save(name, fields as Edit<Name>),
@@ -25,52 +29,29 @@ export function createActions({ set, storage, ports }: Context, parts: Parts) {
             adjust: <Name extends keyof Plain>(name: Name, fields: Partial<Plain[Name]>) =>
                 storage.change(name, fields as Edit<Name>),
             retry: storage.sync,
-            /** Resolves to false, with every setting kept, if the Keystore cannot be cleared. */
-            async reset(): Promise<boolean> {
-                if ((await lock.erase()) === 'error') {
-                    return false;
-                }
-                guard.turnOff();
-                frontApp.forget();
-                filter.clear();
-                set({ panic: null, haltedUntil: null, ungranted: [] });
-                storage.clear();
-                ports.fullCover.switchOff();
-                return true;
-            },
+            /** The user has set again what was in the damaged documents. */
+            acceptDamage: storage.acceptDamage,
+            reset: createReset(context, modules),
         },
-        guard: {
-            setOn: (on: boolean) => (on ? guard.turnOn() : guard.turnOff()),
-            setMode: guard.setMode,
-            setDimWithGuard: (on: boolean) => guard.setMode(on ? 'both' : 'pattern'),
-            pause: guard.pause,
-            resume: guard.resume,
-            clearStop: guard.clearStop,
-        },
-        cover: {
-            setAppRule: frontApp.setRule,
-            clearAppRules: frontApp.clearRules,
-            switchOffFullCover: () => ports.fullCover.switchOff(),
-        },
-        tilt: { setEnabled: sensing.setTiltEnabled, rebaseline: sensing.rebaseline, watch: sensing.watchTilt },
-        panic: {
-            setEnabled: panic.setShakeEnabled,
-            test: panic.test,
-            rehearse: panic.rehearse,
-            watch: sensing.watchShake,
-        },
-        filter: filter.actions,
+        guard: { ...createModeActions(context), beginSideCheck: modules.ownScreens.beginSideCheck },
+        cover: { ...createAppRuleActions(context), switchOffFullCover: () => ports.fullCover.switchOff() },
+        schedule: modules.schedule.actions,
+        tilt: modules.tilt.actions,
+        panic: { ...modules.panic.actions, ...modules.shake.actions },
+        filter: modules.filter.actions,
         apps: {
             list: () => ports.apps.list().then(listApps),
             icon: (packageName: string) => ports.apps.icon(packageName),
         },
-        lock: lock.actions,
-        permissions: permissions.actions,
+        lock: modules.lock.actions,
+        permissions: modules.permissions.actions,
         addShortcut: (kind: 'tile' | 'widget') => ports.shortcuts.requestAdd(kind),
         haptic: () => ports.phone.haptic(),
-        /** Call once the screen for the latest of `state.visits` is mounted. */
+        /** Call once the screen for the latest of `screens.visits` is mounted. */
         reveal: () => ports.phone.revealApp(),
-        /** For countdowns to `pausedUntil` and `lock.waitUntil`. */
+        report: context.report,
+        /** For countdowns: the time since boot, and the date. */
         now: () => ports.clock.now(),
+        wall: () => ports.clock.wall(),
     };
 }

@@ -1,24 +1,43 @@
 import equal from 'fast-deep-equal';
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createStoredSettings } from '../storage/settings';
 import { createDeadlines } from './deadlines';
 import type { Ports } from './ports';
 import { initialState, type State } from './state';
 
-/** What every part of the engine works with: the ports, the state, the stored settings and time. */
+/** What every module of the engine works with: the ports, the state, the stored settings and time. */
 export function createContext(ports: Ports) {
-    const store = createStore<State>(() => ({
-        ...initialState(ports.phone.status()),
-        shift: Math.floor(ports.clock.wall()) % 997,
-    }));
+    const { setState, ...store }: StoreApi<State> = createStore(() =>
+        initialState(ports.phone.status(), ports.clock.wall()),
+    );
+    const claimed = new Set<keyof State>(['settings']);
     const report = (error: unknown) => ports.phone.report(error);
 
-    /** Tells no subscriber when nothing differs. */
-    function set(patch: Partial<State>) {
-        const state = store.getState();
-        if ((Object.keys(patch) as (keyof State)[]).some(key => !equal(patch[key], state[key]))) {
-            store.setState(patch);
+    /** The one function that changes a slice. It tells no subscriber when nothing differs. */
+    function writerOf<Name extends keyof State>(name: Name) {
+        if (claimed.has(name)) {
+            throw new Error(`The ${name} slice already has a writer`);
         }
+        claimed.add(name);
+        return (fields: Partial<State[Name]>) => {
+            const slice = store.getState()[name];
+            const next = { ...slice, ...fields };
+            if (!equal(next, slice)) {
+                setState({ [name]: next });
+            }
+        };
+    }
+
+    /** Calls `run` once for each change in what `select` picks. */
+    function watch<Value>(select: (state: State) => Value, run: (value: Value, before: Value) => void) {
+        let value = select(store.getState());
+        store.subscribe(state => {
+            const before = value;
+            value = select(state);
+            if (value !== before) {
+                run(value, before);
+            }
+        });
     }
 
     /** An uncaught error would end the process, and the overlay with it. */
@@ -32,14 +51,13 @@ export function createContext(ports: Ports) {
 
     const storage = createStoredSettings({
         store: ports.settings,
-        clock: ports.clock,
-        onSettings: settings => store.setState({ settings }),
-        onHealth: storage => set({ storage }),
+        onSettings: settings => setState({ settings }),
+        onHealth: writerOf('storage'),
         report,
     });
     const deadlines = createDeadlines(ports.clock, safely);
 
-    return { ports, store, get: store.getState, set, storage, deadlines, report, safely };
+    return { ports, store, get: store.getState, writerOf, watch, storage, deadlines, report, safely };
 }
 
 export type Context = ReturnType<typeof createContext>;

@@ -1,30 +1,29 @@
-import type { StoreApi } from 'zustand/vanilla';
 import { createActions } from './actions';
 import { createContext } from './context';
 import { createDispatch } from './dispatch';
-import { createParts } from './parts';
+import { createModules } from './modules';
 import type { Ports } from './ports';
-import type { State } from './state';
 
-/** Starts the engine for the life of the process. It needs no Activity; actions are for after `state.ready`. */
+/** Starts the engine for the life of the process. It needs no Activity; actions are for after `launch.ready`. */
 export function startEngine(ports: Ports) {
     const context = createContext(ports);
-    const parts = createParts(context);
-    const dispatch = createDispatch(context, parts);
+    const modules = createModules(context);
+    const dispatch = createDispatch(context, modules);
 
-    const started = parts.lock
-        .load(context.storage.sync())
+    // Protection waits for the settings alone. Until the Keystore answers, the app counts as locked.
+    const settingsRead = context.storage.load();
+    modules.lock.load(settingsRead).catch(context.report);
+    const started = settingsRead
         .then(() => {
             // Queued events are handled before the first reconcile, so a cold Off never flashes the guard.
-            context.set({ ready: true });
-            context.safely(dispatch.onLaunch);
-            ports.phone.onEvents(dispatch.onEvents);
+            context.writerOf('launch')({ ready: true });
+            dispatch([{ type: 'wake' }]);
+            ports.phone.onEvents(dispatch);
         })
         .catch(context.report);
-    ports.service.onAction(command => started.then(() => dispatch.onEvents([{ type: 'command', command }])));
+    ports.service.onAction(command => started.then(() => dispatch([{ type: 'command', command }])));
 
-    const store: Omit<StoreApi<State>, 'setState'> = context.store;
-    return { store, ...createActions(context, parts) };
+    return { store: context.store, ...createActions(context, modules) };
 }
 
 export type Engine = ReturnType<typeof startEngine>;

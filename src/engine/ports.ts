@@ -17,6 +17,8 @@ export interface Clock {
     wall(): number;
     /** Runs in the background too, but stalls while the phone sleeps. */
     delay(ms: number, run: () => void): Cancel;
+    /** One inexact alarm, which sends `wake` even to a cached or dead process. It replaces the last; null leaves none. */
+    setAlarm(inMs: number | null): void;
 }
 
 /** Calls that are not awaited may land out of order. */
@@ -36,6 +38,8 @@ export interface SensorSource {
 export interface FullCoverService {
     /** Starts or stops `frontWindow` events. The choice outlasts a reconnection, but not the process. */
     watchFrontWindow(on: boolean): void;
+    /** Sends `signOfLife` for these apps, at most twice a second each, until it is given none. Lasts as the above. */
+    watchSignsOfLife(packageNames: string[]): void;
     switchOff(): void;
 }
 
@@ -48,10 +52,15 @@ export interface ServiceNotice {
 
 /** The engine never overlaps calls to `run` and `stop`. */
 export interface GuardService {
-    /** Starts the service or updates its notification. Resolves once it really runs; rejects when refused. */
+    /**
+     * Starts the service or updates its notification. Resolves once it really runs; rejects when refused.
+     * From then until `stop`, Android restarts a killed process, and a later refusal does not end that.
+     */
     run(notice: ServiceNotice): Promise<void>;
-    /** Does nothing when it is not running. */
+    /** Also ends the restarts that an earlier process asked for. It is no error when nothing runs. */
     stop(): Promise<void>;
+    /** Shows an ordinary, silent notification for when the service is down. It outlasts the process; null removes it. */
+    warn(notice: ServiceNotice | null): Promise<void>;
     /** Called once, while the bundle is first evaluated. */
     onAction(handle: (command: Command) => Promise<void>): void;
 }
@@ -63,11 +72,13 @@ export interface InstalledApps {
     icon(packageName: string): Promise<string | null>;
 }
 
-/** What the tile and the widget show. A tap sends `shortcutOff` if it showed active, and `shortcutOn` if not. */
+/** What the tile and the widget show. Until a process has published one, its tile is off and sends `shortcutOn`. */
 export interface ShortcutFace {
     active: boolean;
     label: string;
     detail: string;
+    /** What a tap sends. */
+    command: Command;
     /** A tap brings Sidelong to the front as well as sending its command. */
     opensApp: boolean;
 }
@@ -80,7 +91,7 @@ export interface Shortcuts {
     requestAdd(kind: 'tile' | 'widget'): Promise<AddResult>;
 }
 
-export type SystemPage = 'overlay' | 'listener' | 'fullCover' | 'appInfo';
+export type SystemPage = 'overlay' | 'listener' | 'fullCover' | 'battery' | 'appInfo';
 
 export interface Phone {
     /** The status now. Changes from this call on arrive as events. */
@@ -92,10 +103,16 @@ export interface Phone {
     onEvents(handle: (events: PhoneEvent[]) => Promise<void>): void;
     openPage(page: SystemPage): Promise<void>;
     openNotificationSettings(packageName: string): Promise<void>;
-    /** `blocked`: Android shows no prompt, so only its settings can grant it. A change arrives as an event. */
+    /** `blocked`: Android will show no more prompts, so only its settings can grant it. A change arrives as an event. */
     requestPost(): Promise<'granted' | 'denied' | 'blocked'>;
     /** From the background, Android may ignore this. */
     openApp(): void;
+    /** Works just after a tap on the tile or on a notification's button, and does nothing otherwise. */
+    closeShade(): void;
+    /** When earlier processes crashed or stopped answering, in epoch milliseconds. Other kinds of death are left out. */
+    crashTimes(): number[];
+    /** Gives the navigation bar's buttons the colour that suits the app's own theme. */
+    setAppDark(dark: boolean): void;
     /** A private app is blank in Recents, and after each return until `revealApp`. */
     setAppPrivate(on: boolean): void;
     revealApp(): void;

@@ -1,70 +1,65 @@
-import { type AppRule, DEFAULTS, type PanicAction, type Settings } from '../storage/documents';
+import { DEFAULTS, type Settings } from '../storage/documents';
 import type { StorageHealth } from '../storage/settings';
 import type { PhoneStatus } from './events';
+import { type FrontApp, UNKNOWN_FRONT } from './inputs/frontApp';
+import type { FullCoverFacts } from './inputs/fullCover';
+import type { OwnScreens } from './inputs/ownScreens';
+import type { PermissionRequests } from './inputs/permissions';
+import { NO_SCHEDULE, type ScheduleFacts } from './inputs/schedule';
+import { NO_SHAKE, type ShakeFacts } from './inputs/shake';
+import { NO_TILT, type TiltFacts } from './inputs/tilt';
 import { INITIAL_LOCK, type LockState } from './lock/state';
+import { type FilterState, INITIAL_FILTER } from './notifications/state';
+import { nothingApplied, type Outcome } from './outputs/outcome';
+import { type Intent, NO_INTENT } from './protection/intent';
+import type { Panic } from './protection/panic';
 
-export type Permission = 'overlay' | 'listener' | 'post' | 'fullCover';
-
-export interface Panic {
-    action: PanicAction;
-    /** A test and a rehearsal use the real window, end by themselves and need no service. */
-    kind: 'real' | 'test' | 'rehearsal';
-}
-
-/** Times are `Clock.now` values. */
+/** Each slice has one writer, which claims it with `Context.writerOf`. */
 export interface State {
-    /** The settings and the lock are loaded. Nothing is shown or applied before. */
-    ready: boolean;
-    settings: Settings;
-    storage: StorageHealth;
+    /** `ready`: the settings have had their first read. Nothing is shown or applied before. */
+    launch: { ready: boolean };
+
+    // Facts: what is so.
     phone: PhoneStatus;
+    fullCover: FullCoverFacts;
+    front: FrontApp;
+    screens: OwnScreens;
+    tilt: TiltFacts;
+    shake: ShakeFacts;
+    snooze: { active: boolean };
+    schedule: ScheduleFacts;
+    permissions: PermissionRequests;
+
+    // Intent: what the user has asked for. Only `settings` is stored.
+    settings: Settings;
+    intent: Intent;
+    panic: { current: Panic | null };
     lock: LockState;
-    pausedUntil: number | null;
-    tilted: boolean;
-    panic: Panic | null;
-    /** The rule of the app in front. Which app that is stays out of the state. */
-    frontRule: AppRule | null;
-    /** Android refused the service or the window, so nothing runs until the next chance, or until the user asks. */
-    haltedUntil: 'nextChance' | 'asked' | null;
-    /** The connected accessibility service could not add its window. */
-    fullCoverFailed: boolean;
-    sensorFailed: boolean;
-    /** Which live gauges are mounted. */
-    watching: { tilt: boolean; shake: boolean };
-    /** Picks the pattern's offset. */
-    shift: number;
-    /** What the reconciler has really applied. */
-    covering: boolean;
-    serviceRunning: boolean;
-    /** Permissions that the user went to grant and came back without. */
-    ungranted: Permission[];
-    /** Counts returns to the front, so that the app can reveal itself after each. */
-    visits: number;
-    /** Counts requests to show Home. */
-    homeCalls: number;
+
+    // Outcome: what was applied, and what failed.
+    outcome: Outcome;
+    storage: StorageHealth;
+    filter: FilterState;
+    recovery: { crashing: boolean };
 }
 
-export const initialState = (phone: PhoneStatus): State => ({
-    ready: false,
-    settings: DEFAULTS,
-    storage: { unreadable: [], saveFailed: false },
+export const initialState = (phone: PhoneStatus, wall: number): State => ({
+    launch: { ready: false },
     phone,
+    fullCover: { dead: false },
+    front: UNKNOWN_FRONT,
+    screens: { visits: 0, sideCheck: false, promptHidden: false },
+    tilt: NO_TILT,
+    shake: NO_SHAKE,
+    snooze: { active: false },
+    schedule: NO_SCHEDULE,
+    permissions: { ungranted: [] },
+    settings: DEFAULTS,
+    intent: NO_INTENT,
+    panic: { current: null },
     lock: INITIAL_LOCK,
-    pausedUntil: null,
-    tilted: false,
-    panic: null,
-    frontRule: null,
-    haltedUntil: null,
-    fullCoverFailed: false,
-    sensorFailed: false,
-    watching: { tilt: false, shake: false },
-    shift: 0,
-    covering: false,
-    serviceRunning: false,
-    ungranted: [],
-    visits: 0,
-    homeCalls: 0,
+    outcome: nothingApplied(wall),
+    storage: { unreadable: [], damaged: [], saveFailed: false },
+    filter: INITIAL_FILTER,
+    recovery: { crashing: false },
 });
-
-/** The screen is on and the phone is unlocked. */
-export const inUse = (phone: PhoneStatus) => phone.screenOn && !phone.keyguard;

@@ -15,7 +15,7 @@ export function useInstalledApps<Rules>(
     rules: Rules,
 ): InstalledApps {
     const engine = useEngine();
-    const visits = useEngineState(state => state.visits);
+    const visits = useEngineState(state => state.screens.visits);
     const [listed, setListed] = useState<ListedApp[] | null>(null);
     const [attempt, setAttempt] = useState(0);
     const [failedAttempt, setFailedAttempt] = useState<number>();

@@ -7,13 +7,13 @@ import { Navigation } from './Navigation';
 export function Gate() {
     const engine = useEngine();
     const locked = useEngineState(state => state.lock.locked);
-    const visits = useEngineState(state => state.visits);
-    const homeCalls = useEngineState(state => state.homeCalls);
+    const visits = useEngineState(state => state.screens.visits);
+    const homeRequests = useEngineState(state => state.intent.homeRequests);
 
     useEffect(() => {
         engine.reveal();
     }, [engine, visits]);
 
-    // A new navigator opens at the last tab, which each call for Home has just set.
-    return locked ? <LockScreen /> : <Navigation key={homeCalls} />;
+    // A new navigator opens at the last tab, which each request for Home has just set.
+    return locked ? <LockScreen /> : <Navigation key={homeRequests} />;
 }

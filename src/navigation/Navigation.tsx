@@ -38,7 +38,8 @@ export const Navigation = memo(() => {
     const still = useReducedMotion();
     // Settings that cannot be read may well belong to someone who has been through onboarding.
     const onboarded = useEngineState(
-        ({ settings, storage }) => settings.app.onboardingDone || storage.unreadable.includes('app'),
+        ({ settings, storage }) =>
+            settings.app.onboardingDone || [...storage.unreadable, ...storage.damaged].includes('app'),
     );
 
     useBack(

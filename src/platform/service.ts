@@ -1,5 +1,5 @@
 import notifee, { EventType, type Event } from '@notifee/react-native';
-import { COMMANDS } from '../engine/events';
+import { COMMAND_IDS } from '../engine/protection/commands';
 import type { Clock, GuardService, ServiceNotice } from '../engine/ports';
 import { contained } from './report';
 import { serviceNotification } from './serviceNotification';
@@ -99,7 +99,7 @@ export function createGuardService(clock: Clock): GuardService {
         stop: () => inTurn(stop),
         onAction(handle) {
             async function onEvent({ type, detail }: Event) {
-                const command = COMMANDS.find(known => known === detail.pressAction?.id);
+                const command = COMMAND_IDS.find(known => known === detail.pressAction?.id);
                 if (type === EventType.ACTION_PRESS && command) {
                     await handle(command);
                 } else if (type === EventType.DISMISSED) {

@@ -1,14 +1,13 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import type { Cancel, Clock, SettingsStore } from '../engine/ports';
+import type { SettingsStore } from '../engine/ports';
 import { DEFAULTS, DOCUMENT_NAMES, type DocumentName, type Settings } from './documents';
-import { decode, encode } from './format';
-
-const FIRST_RETRY_MS = 1000;
-const LONGEST_RETRY_MS = 60_000;
+import { damagedKey, encode, readDocument } from './format';
 
 export interface StorageHealth {
     /** Documents that show defaults because what is stored could not be read. */
     unreadable: DocumentName[];
+    /** Documents whose text made no sense. They stay listed, through restarts, until the user has set them again. */
+    damaged: DocumentName[];
     saveFailed: boolean;
 }
 
@@ -18,23 +17,24 @@ export type Edit<Name extends DocumentName> =
 
 interface Options {
     store: SettingsStore;
-    clock: Clock;
     onSettings(settings: Settings): void;
-    onHealth(health: StorageHealth): void;
+    onHealth(health: Partial<StorageHealth>): void;
     report(error: unknown): void;
 }
 
-/** Holds the settings in memory and keeps storage in step, one pass at a time. */
-export function createStoredSettings({ store, clock, onSettings, onHealth, report }: Options) {
+/** Holds the settings in memory and keeps storage in step. What fails is done by the next `sync`. */
+export function createStoredSettings({ store, onSettings, onHealth, report }: Options) {
     let settings = DEFAULTS;
     const dirty = new Set<DocumentName>();
     /** An unread document is never written. Its edits wait here, to be made again on top of what is stored. */
     const unread = new Map<DocumentName, (() => void)[]>(DOCUMENT_NAMES.map(name => [name, []]));
+    const damaged = new Set<DocumentName>();
+    /** Damaged text is copied aside before its document is overwritten. */
+    const uncopied = new Map<DocumentName, string>();
     let wipeDue = false;
+    let reading: Promise<void> | null = null;
     let lastPass = Promise.resolve(true);
     let nextPass: Promise<boolean> | null = null;
-    let retryMs = FIRST_RETRY_MS;
-    let cancelRetry: Cancel | null = null;
 
     function apply<Name extends DocumentName>(name: Name, edit: Edit<Name>): boolean {
         const document = { ...settings[name], ...(typeof edit === 'function' ? edit(settings[name]) : edit) };
@@ -56,15 +56,38 @@ export function createStoredSettings({ store, clock, onSettings, onHealth, repor
         }
     }
 
+    function publish() {
+        onSettings(settings);
+        onHealth({ unreadable: [...unread.keys()], damaged: DOCUMENT_NAMES.filter(name => damaged.has(name)) });
+    }
+
     async function read(name: DocumentName) {
-        const stored = decode(name, await store.get(name));
+        const found = await readDocument(name, store);
         const edits = unread.get(name);
-        if (edits) {
-            unread.delete(name);
-            settings = { ...settings, [name]: stored };
-            edits.forEach(redo => redo());
-            onSettings(settings);
+        if (!edits) {
+            return;
         }
+        unread.delete(name);
+        settings = { ...settings, [name]: found.document };
+        if (found.upgraded) {
+            dirty.add(name);
+        }
+        if (found.damaged) {
+            damaged.add(name);
+        }
+        if (found.damagedText !== null) {
+            uncopied.set(name, found.damagedText);
+        }
+        edits.forEach(redo => redo());
+    }
+
+    /** Reads never wait for a write. */
+    function readUnread(): Promise<void> {
+        reading ??= Promise.all([...unread.keys()].map(name => attempt(() => read(name)))).then(() => {
+            reading = null;
+            publish();
+        });
+        return reading;
     }
 
     async function wipe() {
@@ -78,40 +101,41 @@ export function createStoredSettings({ store, clock, onSettings, onHealth, repor
 
     async function write(name: DocumentName) {
         dirty.delete(name);
-        const written = await attempt(() => store.set(name, encode(settings[name])));
+        const written = await attempt(async () => {
+            const text = uncopied.get(name);
+            if (text !== undefined) {
+                await store.set(damagedKey(name), text);
+                uncopied.delete(name);
+            }
+            await store.set(name, encode(settings[name], damaged.has(name)));
+        });
         if (!written) {
             dirty.add(name);
         }
         return written;
     }
 
-    async function pass(): Promise<boolean> {
+    async function writePass(): Promise<boolean> {
         nextPass = null;
-        cancelRetry?.();
-        cancelRetry = null;
         let saved = !wipeDue || (await wipe());
-        await Promise.all([...unread.keys()].map(name => attempt(() => read(name))));
         for (const name of [...dirty]) {
             if (!wipeDue && !unread.has(name)) {
                 saved = (await write(name)) && saved;
             }
         }
         saved &&= [...unread.values()].every(edits => edits.length === 0);
-        onHealth({ unreadable: [...unread.keys()], saveFailed: !saved });
-        if (saved && unread.size === 0) {
-            retryMs = FIRST_RETRY_MS;
-        } else {
-            cancelRetry = clock.delay(retryMs, sync);
-            retryMs = Math.min(2 * retryMs, LONGEST_RETRY_MS);
-        }
+        onHealth({ saveFailed: !saved });
         return saved;
     }
 
-    /** Reads what is unread and writes what has changed. Calls made during a pass share the next one. */
-    function sync(): Promise<boolean> {
-        nextPass ??= lastPass = lastPass.then(pass);
+    /** Calls made during a pass share the next one. */
+    function writeChanged(): Promise<boolean> {
+        nextPass ??= lastPass = lastPass.then(writePass);
         return nextPass;
     }
+
+    /** Reads what is unread and writes what has changed. */
+    const sync = () => (unread.size > 0 ? readUnread().then(writeChanged) : writeChanged());
 
     /** Changes memory only, until the next `sync`. */
     function change<Name extends DocumentName>(name: Name, edit: Edit<Name>) {
@@ -124,17 +148,27 @@ export function createStoredSettings({ store, clock, onSettings, onHealth, repor
     return {
         sync,
         change,
+        /** Resolves once every document has been tried, and before anything is written. */
+        load() {
+            sync();
+            return readUnread();
+        },
         /** Takes effect at once, and resolves to whether it was stored. */
         save<Name extends DocumentName>(name: Name, edit: Edit<Name>): Promise<boolean> {
             change(name, edit);
             return sync();
         },
+        acceptDamage(): Promise<boolean> {
+            damaged.forEach(name => dirty.add(name));
+            damaged.clear();
+            publish();
+            return sync();
+        },
         clear(): Promise<boolean> {
             settings = DEFAULTS;
-            dirty.clear();
-            unread.clear();
+            [dirty, unread, damaged, uncopied].forEach(names => names.clear());
             wipeDue = true;
-            onSettings(settings);
+            publish();
             return sync();
         },
     };

@@ -48,9 +48,9 @@ const PHONE = {
 };
 
 const SCREENS = {
-    guard: [fc.boolean(), (app, on) => app.guard.setOn(on)],
+    guard: [fc.boolean(), (app, on) => app.send(on ? 'on' : 'off')],
     mode: [oneOf(MODES), (app, mode) => app.guard.setMode(mode)],
-    clearStop: [none, app => app.guard.clearStop()],
+    clearStop: [none, app => app.send('dismissStop')],
     intensity: [
         fc.nat(90),
         (app, value, ledger) => ledger.track(value, app.settings.save('dim', { intensity: value })),

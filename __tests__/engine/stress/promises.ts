@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { TEST_PIN } from '../../../dev/phone';
-import { guardStatus } from '../../../src/engine/guard/select';
+import { guardStatus } from '../../../src/engine/protection/resolve';
 import { decode } from '../../../src/storage/format';
 import { SECRET_TEXT } from './moves';
 

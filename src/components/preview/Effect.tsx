@@ -13,7 +13,7 @@ interface EffectProps {
 
 /** Lays the guard over its parent, unless the real one is over the whole app already. */
 export function Effect({ focus, band, ...size }: EffectProps) {
-    const scene = useEngineState(state => (state.covering ? null : previewScene(state, focus)));
+    const scene = useEngineState(state => previewScene(state, focus));
     return (
         scene && (
             <View aria-hidden testID="preview-effect" style={styles.effect}>

@@ -5,7 +5,6 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-
 import { scheduleOnRN } from 'react-native-worklets';
 import { PREVIEW } from '../../constants/guard';
 import type { PreviewFocus } from '../../engine/outputs/scene/preview';
-import { useEngineState } from '../../hooks/useEngine';
 import { useSize } from '../../hooks/useLayout';
 import { SPACE, TARGET } from '../../theme';
 import { Adjustable } from '../Adjustable';
@@ -76,11 +75,10 @@ interface PreviewProps extends ComparisonProps {
 
 /** Sample content, bare on one side of a divider and under the guard on the other. */
 export const Preview = memo(({ focus, lines = 3 }: PreviewProps) => {
-    const covering = useEngineState(state => state.covering);
     return (
         <Stage style={{ height: lines * LINE_HEIGHT + TARGET }}>
             <SampleChat lines={lines} />
-            {covering ? <Tag side="right">{PREVIEW.live}</Tag> : <Comparison focus={focus} />}
+            <Comparison focus={focus} />
         </Stage>
     );
 });

@@ -1,11 +1,12 @@
 import type { AppFacts } from '../events';
 
 export const OWN_PACKAGE = 'app.sidelong';
+export const SYSTEM_UI = 'com.android.systemui';
 
 const CORE_PACKAGES = new Set([
     OWN_PACKAGE,
     'android',
-    'com.android.systemui',
+    SYSTEM_UI,
     'com.android.settings',
     'com.android.phone',
     'com.android.server.telecom',

@@ -1,12 +1,13 @@
-import { PROMPT_TITLES } from '../../constants/shell';
+import { PROMPT_TITLES } from '../../constants/lock';
 import type { LockMethod } from '../../storage/documents';
 import type { Context } from '../context';
 import { type PinProblem, pinProblem } from './pin';
-import type { PromptOutcome, Session } from './session';
+import { createSession, type PromptOutcome } from './session';
 import { createVerifier, type PinCheck } from './verifier';
 
 /** Privacy Lock: the ways in, and changing them. */
-export function createLock(context: Context, session: Session) {
+export function createLock(context: Context) {
+    const session = createSession(context);
     const { get, storage, ports, report } = context;
     const { patch } = session;
     const verifier = createVerifier(context, session);
@@ -118,8 +119,11 @@ export function createLock(context: Context, session: Session) {
         dropPending: session.dropPending,
     };
 
+    context.watch(({ screens }) => screens.visits, actions.refresh);
+
     return {
         actions,
+        hold: session.hold,
         erase,
         /** A new process starts locked. `settingsRead` runs alongside the Keystore's answer. */
         async load(settingsRead: Promise<unknown>) {
@@ -129,6 +133,9 @@ export function createLock(context: Context, session: Session) {
             patch({ hasPin: assumed, locked: assumed, storeFailed: hasPin === null });
             if (hasPin !== null && !unread) {
                 record(hasPin);
+            }
+            if (!assumed && hasPin !== null) {
+                session.open();
             }
             verifier.enforceWait();
         },

@@ -1,4 +1,6 @@
-export const PIN_LENGTH = { min: 4, max: 8 };
+import { PIN_LENGTH } from '../../constants/lock';
+
+export { PIN_LENGTH };
 
 export type PinProblem = 'notDigits' | 'tooShort' | 'tooLong' | 'repeated';
 

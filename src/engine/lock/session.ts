@@ -1,7 +1,6 @@
 import type { Context } from '../context';
 import type { Command } from '../events';
 import type { PromptResult } from '../ports';
-import type { LockState } from './state';
 
 const RELOCK_MS = 30_000;
 /** A command whose lock screen never came up must not run when the owner unlocks later. */
@@ -10,13 +9,15 @@ const PENDING_MS = 10_000;
 export type PromptOutcome = PromptResult | 'error';
 
 /** When the app is locked, and the command that waits on the lock screen. */
-export function createSession({ get, set, deadlines, ports, report }: Context, run: (command: Command) => void) {
+export function createSession({ get, writerOf, watch, deadlines, ports, report }: Context) {
     const relock = deadlines.alarm();
     const pendingEnd = deadlines.alarm();
     /** The lock screen has shown the pending command, so leaving now cancels it. */
     let pendingSeen = false;
 
-    const patch = (fields: Partial<LockState>) => set({ lock: { ...get().lock, ...fields } });
+    let runPending = () => {};
+
+    const patch = writerOf('lock');
 
     function dropPending() {
         pendingEnd.clear();
@@ -48,16 +49,19 @@ export function createSession({ get, set, deadlines, ports, report }: Context, r
         patch({ locked: false, pending: null, storeFailed: false });
         followApp();
         if (pending) {
-            run(pending);
+            runPending();
         }
     }
+
+    watch(({ phone }) => phone.app, followApp);
 
     return {
         patch,
         open,
         followApp,
         dropPending,
-        hold(command: Command) {
+        hold(command: Command, run: () => void) {
+            runPending = run;
             patch({ pending: command });
             pendingSeen = get().phone.app === 'visible';
             if (!pendingSeen) {

@@ -17,8 +17,8 @@ export interface LockState {
 }
 
 export const INITIAL_LOCK: LockState = {
-    hasPin: false,
-    locked: false,
+    hasPin: true,
+    locked: true,
     storeFailed: false,
     prompting: false,
     pending: null,

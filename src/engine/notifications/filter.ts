@@ -78,6 +78,11 @@ export function createFilter(context: Context) {
         return true;
     }
 
+    context.watch(
+        ({ phone }) => phone.listener,
+        (now, before) => now === 'granted' && before === 'connected' && ports.gate.rebind(),
+    );
+
     return {
         actions: {
             setAllowed,

@@ -1,4 +1,4 @@
-import { REPLACEMENT_TITLE } from '../../constants/shell';
+import { REPLACEMENT_TITLE } from '../../constants/notifications';
 import type { Context } from '../context';
 import type { Replacement } from '../ports';
 

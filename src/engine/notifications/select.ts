@@ -14,7 +14,7 @@ export function filterStatus({ phone, settings, storage }: State): FilterStatus 
     if (phone.listener === 'granted') {
         return 'notConnected';
     }
-    if (storage.unreadable.includes('notificationRules')) {
+    if ([...storage.unreadable, ...storage.damaged].includes('notificationRules')) {
         return 'unreadable';
     }
     return hiddenMode === 'generic' && !phone.canPost ? 'needsPost' : 'on';

@@ -6,7 +6,7 @@ import { Preview } from '../../components/preview/Preview';
 import { LinkRow, SwitchRow } from '../../components/Row';
 import { Segmented } from '../../components/Segmented';
 import { COVER, FULL_COVER, PRIVATE_APPS } from '../../constants/cover';
-import { countApps, privateAppsExposed } from '../../engine/cover/select';
+import { countApps, hasAppRules } from '../../engine/inputs/appRules';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
 import type { ScreenProps } from '../../navigation/routes';
 import { EDGES } from '../../storage/documents';
@@ -19,8 +19,8 @@ export function CoverScreen({ navigation }: ScreenProps<'Cover'>) {
         shape: state.settings.cover.shape === 'whole' ? ('whole' as const) : ('window' as const),
         handleEdge: state.settings.cover.handleEdge,
         fullCover: state.phone.fullCover,
-        failed: state.fullCoverFailed,
-        exposed: privateAppsExposed(state),
+        failed: state.outcome.failed.includes('fullCoverWindow'),
+        exposed: hasAppRules(state) && !state.phone.fullCover,
         apps: PRIVATE_APPS.summary(countApps(state, 'always'), countApps(state, 'never')),
     }));
     return (

@@ -1,13 +1,13 @@
 import { Notice } from '../../components/Notice';
 import { PRIVATE_APPS } from '../../constants/cover';
-import { privateAppsExposed } from '../../engine/cover/select';
+import { hasPrivateApps } from '../../engine/inputs/appRules';
 import { useEngineState } from '../../hooks/useEngine';
 import { useStack } from '../../hooks/useStack';
 
 /** For when Full cover is off: an invitation, or a warning if private apps depend on it. */
 export function FullCoverNotice() {
     const { navigate } = useStack();
-    const exposed = useEngineState(privateAppsExposed);
+    const exposed = useEngineState(hasPrivateApps);
     return (
         <Notice
             tone={exposed ? 'caution' : 'brand'}

@@ -5,7 +5,7 @@ import { Preview } from '../../components/preview/Preview';
 import { LinkRow, SwitchRow } from '../../components/Row';
 import { Segmented } from '../../components/Segmented';
 import { DIM, SIDE_CHECK } from '../../constants/guard';
-import { hasDim } from '../../engine/guard/select';
+import { hasDim } from '../../engine/protection/profile';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
 import { useStack } from '../../hooks/useStack';
 import { TINTS } from '../../storage/documents';

@@ -4,15 +4,15 @@ import { ChevronDown } from '../../components/icons';
 import { SwitchTrack } from '../../components/SwitchTrack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { HOME } from '../../constants/guard';
+import { HOME } from '../../constants/home';
 import { MODE_NAMES, STATE_NAMES, TOOL_NAMES } from '../../constants/shell';
 import { useHost } from '../../context/host';
-import { guardStatus } from '../../engine/guard/select';
+import { guardMode } from '../../engine/protection/resting';
 import { useEngineState } from '../../hooks/useEngine';
 import { useLayout } from '../../hooks/useLayout';
+import { useProtection } from '../../hooks/useProtection';
 import { useStack } from '../../hooks/useStack';
 import { RADIUS, SPACE, themed, usePalette } from '../../theme';
-import { shownMode } from './ModeDialog';
 import { PauseRow } from './PauseRow';
 
 const CORNERS = { start: { x: 0, y: 0 }, end: { x: 0.8, y: 1 } };
@@ -20,7 +20,7 @@ const CORNERS = { start: { x: 0, y: 0 }, end: { x: 0.8, y: 1 } };
 function ModeChip() {
     const styles = useStyles();
     const { navigate } = useStack();
-    const name = MODE_NAMES[useEngineState(shownMode)];
+    const name = MODE_NAMES[useEngineState(guardMode)];
     return (
         <Touchable role="button" label={`${HOME.mode}, ${name}`} onPress={() => navigate('Mode')} style={styles.mode}>
             <View style={styles.chip}>
@@ -38,9 +38,12 @@ export function GuardCard() {
     const { surface, wash } = usePalette();
     const { engine, Gradient } = useHost();
     const { cramped } = useLayout();
-    const status = useEngineState(guardStatus);
+    // The switch moves at once. The word beside it waits for the screen.
+    const on = useProtection(({ cover }) => cover.switchedOn !== null);
+    const status = useProtection(({ shown }) =>
+        shown.switchedOn === null ? 'off' : shown.reason === 'paused' ? 'paused' : 'on',
+    );
     const disabled = useEngineState(state => !state.phone.canOverlay);
-    const on = status !== 'off';
     return (
         <View style={[styles.card, status === 'on' && styles.lit]}>
             <Gradient colors={[status === 'on' ? wash.brand : surface, surface]} {...CORNERS} style={styles.ground}>
@@ -59,7 +62,7 @@ export function GuardCard() {
                         label={TOOL_NAMES.guard}
                         aria-checked={on}
                         disabled={disabled}
-                        onPress={() => engine.guard.setOn(!on)}
+                        onPress={() => engine.send(on ? 'off' : 'on')}
                         style={styles.master}>
                         <SwitchTrack size="large" on={on} disabled={disabled} />
                     </Touchable>

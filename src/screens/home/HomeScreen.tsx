@@ -1,4 +1,5 @@
 import { Card } from '../../components/Card';
+import { DamageNotice } from '../../components/DamageNotice';
 import { ScanLine } from '../../components/icons';
 import { Page } from '../../components/Page';
 import { PermissionNotice } from '../../components/PermissionNotice';
@@ -6,31 +7,27 @@ import { Preview } from '../../components/preview/Preview';
 import { LinkRow } from '../../components/Row';
 import { COMMON } from '../../constants/common';
 import { COVER } from '../../constants/cover';
-import { HOME } from '../../constants/guard';
-import { countApps, privateAppsExposed } from '../../engine/cover/select';
-import { coverReason } from '../../engine/guard/select';
-import { buildScene } from '../../engine/outputs/scene/build';
-import { inUse } from '../../engine/state';
+import { HOME } from '../../constants/home';
+import { REASONS } from '../../constants/shell';
+import { countApps } from '../../engine/inputs/appRules';
 import { useEngineState } from '../../hooks/useEngine';
+import { useProtection } from '../../hooks/useProtection';
 import { useStack } from '../../hooks/useStack';
-import { FullCoverNotice } from '../cover/FullCoverNotice';
 import { GuardCard } from './GuardCard';
-import { NothingShownNotice, StopNotice } from './notices';
+import { NothingShownNotice, ObstacleNotices, StopNotice } from './notices';
 import { StatusCard } from './StatusCard';
 
 export function HomeScreen() {
     const { navigate } = useStack();
-    const { reason, blank, running, exposed, cover } = useEngineState(state => ({
-        reason: coverReason(state),
-        blank: coverReason(state) === 'guard' && inUse(state.phone) && buildScene(state) === null,
-        running: state.serviceRunning,
-        exposed: privateAppsExposed(state),
+    const reason = useProtection(({ shown }) => shown.reason);
+    const { running, cover } = useEngineState(state => ({
+        running: state.outcome.serviceRunning,
         cover: COVER.summary(COVER.shapes[state.settings.cover.shape], countApps(state, 'always')),
     }));
     return (
         <Page
             title={COMMON.appName}
-            subtitle={HOME.reasons[blank ? 'off' : reason]}
+            subtitle={REASONS[reason].home}
             lead={
                 <>
                     <StopNotice />
@@ -38,8 +35,9 @@ export function HomeScreen() {
                     <GuardCard />
                 </>
             }>
-            {blank && <NothingShownNotice />}
-            {exposed && <FullCoverNotice />}
+            {reason === 'nothingToDraw' && <NothingShownNotice />}
+            <ObstacleNotices />
+            <DamageNotice />
             {running && <PermissionNotice permission="post" reason={HOME.cannotPost} />}
             <Preview focus="guard" />
             <Card>

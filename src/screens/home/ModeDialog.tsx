@@ -1,13 +1,9 @@
 import { ChoiceDialog } from '../../components/ChoiceDialog';
-import { HOME } from '../../constants/guard';
+import { HOME } from '../../constants/home';
 import { MODE_NAMES } from '../../constants/shell';
-import { switchedMode } from '../../engine/guard/select';
-import type { State } from '../../engine/state';
+import { guardMode } from '../../engine/protection/resting';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
 import { MODES } from '../../storage/documents';
-
-/** What is running, which a shortcut can make differ from what is saved. */
-export const shownMode = (state: State) => switchedMode(state) ?? state.settings.guard.mode;
 
 export function ModeDialog() {
     return (
@@ -16,7 +12,7 @@ export function ModeDialog() {
             options={MODES}
             names={MODE_NAMES}
             details={HOME.modeDetails}
-            value={useEngineState(shownMode)}
+            value={useEngineState(guardMode)}
             onChange={useEngine().guard.setMode}
         />
     );

@@ -3,25 +3,26 @@ import { Icon } from '../../components/Icon';
 import { Pause, Play } from '../../components/icons';
 import { Row } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
-import { HOME } from '../../constants/guard';
-import { COMMAND_LABELS } from '../../constants/shell';
-import { guardStatus } from '../../engine/guard/select';
+import { HOME } from '../../constants/home';
+import { COMMANDS } from '../../engine/protection/commands';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
+import { useProtection } from '../../hooks/useProtection';
 import { themed } from '../../theme';
 
 export function PauseRow() {
     const styles = useStyles();
-    const { guard } = useEngine();
-    const on = useEngineState(state => guardStatus(state) === 'on');
-    const pausedUntil = useEngineState(state => state.pausedUntil);
+    const { send } = useEngine();
+    const on = useProtection(({ shown }) => shown.switchedOn !== null && shown.profile !== null);
+    const paused = useProtection(({ shown }) => shown.reason === 'paused');
+    const pausedUntil = useEngineState(state => state.intent.pause?.until ?? null);
     const seconds = useCountdown(pausedUntil);
-    if (!on && pausedUntil === null) {
+    if (!on && !paused) {
         return null;
     }
     const { glyph, onPress, ...words } = on
-        ? { title: HOME.pause, detail: HOME.pauseDetail, glyph: Pause, onPress: guard.pause }
-        : { title: COMMAND_LABELS.resume, detail: HOME.resumesIn(seconds), glyph: Play, onPress: guard.resume };
+        ? { title: HOME.pause, detail: HOME.pauseDetail, glyph: Pause, onPress: () => send('pause') }
+        : { title: COMMANDS.resume.label, detail: HOME.resumesIn(seconds), glyph: Play, onPress: () => send('resume') };
     return (
         <View style={styles.foot}>
             <Touchable role="button" label={words.title} accessibilityHint={words.detail} onPress={onPress}>

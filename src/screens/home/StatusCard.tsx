@@ -1,42 +1,32 @@
 import type { BadgeProps } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { BellOff, Rotate3d, Vibrate } from '../../components/icons';
+import { Rotate3d, Vibrate } from '../../components/icons';
 import { LinkRow } from '../../components/Row';
-import { HOME } from '../../constants/guard';
-import { FILTER } from '../../constants/notifications';
+import { HOME } from '../../constants/home';
 import { STATE_NAMES } from '../../constants/shell';
 import { SHAKE, TILT } from '../../constants/triggers';
-import { type FilterStatus, filterStatus } from '../../engine/notifications/select';
-import { type TriggerBlock, triggerStatus } from '../../engine/triggers/select';
-import { useEngineState } from '../../hooks/useEngine';
+import type { TriggerStatus } from '../../engine/protection/triggers';
+import { useProtection } from '../../hooks/useProtection';
 import { useStack } from '../../hooks/useStack';
+import { FilterRow } from './FilterRow';
 
-const NEEDS_PERMISSION: BadgeProps = { text: STATE_NAMES.needsPermission, tone: 'caution' };
-
-const BADGES: Record<FilterStatus | TriggerBlock, BadgeProps> = {
+const BADGES: Record<TriggerStatus, BadgeProps> = {
     on: { text: STATE_NAMES.on, tone: 'good' },
     off: { text: STATE_NAMES.off, tone: 'quiet' },
-    needsPermission: NEEDS_PERMISSION,
-    needsAccess: NEEDS_PERMISSION,
-    needsPost: NEEDS_PERMISSION,
+    needsPermission: { text: STATE_NAMES.needsPermission, tone: 'caution' },
     noSensor: { text: HOME.statuses.noSensor, tone: 'quiet' },
-    halted: { text: HOME.statuses.halted, tone: 'alert' },
-    notConnected: { text: HOME.statuses.notConnected, tone: 'caution' },
-    unreadable: { text: HOME.statuses.unreadable, tone: 'alert' },
+    snoozed: { text: HOME.statuses.snoozed, tone: 'caution' },
+    stopped: { text: HOME.statuses.stopped, tone: 'alert' },
 };
 
 export function StatusCard() {
     const { navigate } = useStack();
-    const { tilt, shake, filter } = useEngineState(state => ({
-        tilt: BADGES[triggerStatus(state, 'tilt')],
-        shake: BADGES[triggerStatus(state, 'panic')],
-        filter: BADGES[filterStatus(state)],
-    }));
+    const [tilt, shake] = useProtection(now => [BADGES[now.tilt], BADGES[now.shake]]);
     return (
         <Card>
             <LinkRow icon={Rotate3d} title={TILT.title} badge={tilt} onPress={() => navigate('Triggers')} />
             <LinkRow icon={Vibrate} title={SHAKE.title} badge={shake} onPress={() => navigate('Triggers')} />
-            <LinkRow icon={BellOff} title={FILTER.title} badge={filter} onPress={() => navigate('Notifications')} />
+            <FilterRow />
         </Card>
     );
 }

@@ -1,20 +1,69 @@
+import type { ButtonProps } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { COMMON } from '../../constants/common';
-import { HOME } from '../../constants/guard';
-import { STOP_MESSAGES } from '../../constants/shell';
+import { PRIVATE_APPS } from '../../constants/cover';
+import { HOME } from '../../constants/home';
+import { OBSTACLES, stopMessage } from '../../constants/shell';
+import { type Command, COMMANDS } from '../../engine/protection/commands';
+import { featuresInUse, isRetried, type Obstacle } from '../../engine/protection/obstacles';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
+import { useProtection } from '../../hooks/useProtection';
 import { useStack } from '../../hooks/useStack';
 
-/** Keeps the reason that the guard stopped, since its toast may never have been seen. */
+type Action = Pick<ButtonProps, 'label' | 'onPress'>;
+
+function useCommandButton() {
+    const { send } = useEngine();
+    return (command: Command): Action => ({ label: COMMANDS[command].label, onPress: () => send(command) });
+}
+
+/** Names what the lost permission stopped, since its toast may never have been seen. All but the guard return with it. */
 export function StopNotice() {
-    const { guard } = useEngine();
-    const reason = useEngineState(state => state.settings.guard.stopReason);
-    const canOverlay = useEngineState(state => state.phone.canOverlay);
-    const actions = [
-        { label: HOME.turnOnAgain, onPress: () => guard.setOn(true) },
-        { label: COMMON.dismiss, onPress: guard.clearStop },
-    ];
-    return reason && <Notice tone="alert" title={STOP_MESSAGES[reason]} actions={canOverlay ? actions : []} />;
+    const button = useCommandButton();
+    const { reason, canOverlay, features } = useEngineState(state => ({
+        reason: state.settings.guard.stopReason,
+        canOverlay: state.phone.canOverlay,
+        features: featuresInUse(state),
+    }));
+    if (!canOverlay) {
+        return features.length > 0 && <Notice tone="alert" title={stopMessage(features, 'permission')} />;
+    }
+    return (
+        reason && (
+            <Notice
+                tone="alert"
+                title={stopMessage(['guard'], reason)}
+                actions={[button('restore'), button('dismissStop')]}
+            />
+        )
+    );
+}
+
+/** Says what is down, for as long as it is, and offers the way to mend it. */
+export function ObstacleNotices() {
+    const button = useCommandButton();
+    const { permissions } = useEngine();
+    const { navigate } = useStack();
+    const remedies: Partial<Record<Obstacle, Action>> = {
+        fullCoverOff: { label: PRIVATE_APPS.turnOn, onPress: () => navigate('FullCover') },
+        fullCoverDead: { label: HOME.accessibility, onPress: () => permissions.openPage('fullCover') },
+        battery: { label: HOME.battery, onPress: () => permissions.openPage('battery') },
+    };
+    // The lost permission and damaged settings have notices of their own.
+    return useProtection(now => now.obstacles).map(obstacle => {
+        const { title, body } = OBSTACLES[obstacle];
+        const action = isRetried(obstacle) ? button('retry') : remedies[obstacle];
+        return (
+            action && (
+                <Notice
+                    key={obstacle}
+                    tone={isRetried(obstacle) ? 'alert' : 'caution'}
+                    title={title}
+                    body={body}
+                    actions={[action]}
+                />
+            )
+        );
+    });
 }
 
 export function NothingShownNotice() {

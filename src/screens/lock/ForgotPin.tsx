@@ -37,7 +37,7 @@ export function ForgotPin({ onClose }: ForgotPinProps) {
                     icon={Trash2}
                     title={LOCK.startAgain.title}
                     body={LOCK.startAgain.body}
-                    action={{ kind: 'soft', label: COMMON.appInfo, onPress: permissions.openAppInfo }}
+                    action={{ kind: 'soft', label: COMMON.appInfo, onPress: () => permissions.openPage('appInfo') }}
                 />
             )}
         </Page>

@@ -29,7 +29,7 @@ export function LockScreen() {
     return (
         <PinPrompt
             title={LOCK.title}
-            subtitle={pending ? LOCK.pending[pending] : LOCK.subtitle}
+            subtitle={(pending && LOCK.pending[pending]) ?? LOCK.subtitle}
             result={result}
             onSubmit={submit}>
             {storeFailed && <Button kind="plain" label={COMMON.retry} onPress={retry} />}

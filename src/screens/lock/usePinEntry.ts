@@ -5,7 +5,7 @@ import { useEngine, useEngineState } from '../../hooks/useEngine';
 /** The digits typed so far. They are dropped once submitted, and when the user leaves the app. */
 export function usePinEntry(onSubmit: (pin: string) => Promise<void>) {
     const engine = useEngine();
-    const visits = useEngineState(state => state.visits);
+    const visits = useEngineState(state => state.screens.visits);
     const [pin, setPin] = useState('');
     const [busy, setBusy] = useState(false);
 

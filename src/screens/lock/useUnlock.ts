@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { LockResult } from '../../constants/lock';
 import { quickMethod } from '../../engine/lock/select';
-import { inUse } from '../../engine/state';
+import { inUse } from '../../engine/inputs/phoneStatus';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
 
 /** The ways in. Android's prompt opens unasked once for the lock, and once for each command that waits on it. */

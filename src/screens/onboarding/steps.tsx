@@ -63,7 +63,7 @@ interface PermissionStepProps {
 
 export function PermissionStep({ permission, granted }: PermissionStepProps) {
     const { title, reason, how } = PERMISSIONS[permission];
-    const needsHelp = useEngineState(state => state.ungranted.includes(permission));
+    const needsHelp = useEngineState(state => state.permissions.ungranted.includes(permission));
     const size = usePictureSize() * (needsHelp ? 0.35 : 0.7);
     return (
         <Step

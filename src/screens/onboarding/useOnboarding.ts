@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { isGranted } from '../../engine/permissions';
+import { isGranted } from '../../engine/inputs/permissions';
 import { useBack } from '../../hooks/useBack';
 import { useEngineState } from '../../hooks/useEngine';
 

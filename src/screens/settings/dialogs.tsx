@@ -7,7 +7,7 @@ import { SETTINGS } from '../../constants/settings';
 import { TOOL_NAMES } from '../../constants/shell';
 import { SHAKE } from '../../constants/triggers';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
-import { APPEARANCES, SHORTCUT_TOOLS, type ShortcutTool } from '../../storage/documents';
+import { APPEARANCES, SHORTCUT_TOOLS } from '../../storage/documents';
 
 export function AppearanceDialog() {
     const { settings } = useEngine();
@@ -24,15 +24,8 @@ export function AppearanceDialog() {
 }
 
 export function ShortcutToolDialog() {
-    const { panic, settings } = useEngine();
+    const { panic } = useEngine();
     const release = useEngineState(state => state.settings.panic.release);
-
-    function choose(shortcutTool: ShortcutTool) {
-        settings.save('app', { shortcutTool });
-        if (shortcutTool === 'panicDim') {
-            panic.rehearse();
-        }
-    }
 
     return (
         <ChoiceDialog
@@ -41,7 +34,7 @@ export function ShortcutToolDialog() {
             names={TOOL_NAMES}
             details={{ ...SETTINGS.toolDetails, panicDim: SHAKE.wayOut[release] }}
             value={useEngineState(state => state.settings.app.shortcutTool)}
-            onChange={choose}
+            onChange={panic.setShortcutTool}
         />
     );
 }

@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { degrees } from '../../constants/common';
 import { TILT } from '../../constants/triggers';
 import { reachable, RELEASE_GAP_DEG } from '../../engine/motion/tilt';
-import type { TiltGauge } from '../../engine/triggers/sensing';
+import type { TiltGauge } from '../../engine/inputs/tilt';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
 import { type Palette, RADIUS, SPACE, usePalette } from '../../theme';
 import { Dial, DIAL } from './Dial';
@@ -39,7 +39,7 @@ function ZoneKey({ tone, text }: ZoneKeyProps) {
 export function Gauge() {
     const { tilt } = useEngine();
     const triggerAt = useEngineState(state => state.settings.tilt.angleDeg);
-    const tilted = useEngineState(state => state.tilted);
+    const tilted = useEngineState(state => state.outcome.shown.reason === 'tilt');
     const [reading, setReading] = useState<TiltGauge | null>(null);
     useFocusEffect(useCallback(() => tilt.watch(setReading), [tilt]));
 

@@ -7,7 +7,7 @@ import { Play, Vibrate, X } from '../../components/icons';
 import { SwitchRow } from '../../components/Row';
 import { Segmented } from '../../components/Segmented';
 import { SHAKE } from '../../constants/triggers';
-import { mayCover } from '../../engine/guard/select';
+import { mayPanic } from '../../engine/protection/triggers';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
 import { PANIC_ACTIONS, RELEASES, SENSITIVITIES } from '../../storage/documents';
 import { SPACE } from '../../theme';
@@ -20,7 +20,7 @@ interface ShakeCardProps {
 
 function Trials({ sensing }: ShakeCardProps) {
     const { panic } = useEngine();
-    const canTest = useEngineState(mayCover);
+    const canTest = useEngineState(mayPanic);
     const [metering, setMetering] = useState(false);
     useFocusEffect(useCallback(() => () => setMetering(false), []));
     return (
@@ -91,7 +91,7 @@ export function ShakeCard({ sensing }: ShakeCardProps) {
                     options={RELEASES}
                     names={SHAKE.releases}
                     value={chosen.release}
-                    onChange={release => settings.save('panic', { release })}
+                    onChange={panic.setRelease}
                 />
                 <Hint>{SHAKE.wayOut[chosen.release]}</Hint>
             </Block>

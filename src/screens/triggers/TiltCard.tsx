@@ -16,7 +16,7 @@ interface TiltCardProps {
 }
 
 export function TiltCard({ sensing }: TiltCardProps) {
-    const { tilt, settings } = useEngine();
+    const { tilt, settings, send } = useEngine();
     const toggle = useTriggerSwitch('tilt');
     const chosenAction = useEngineState(state => state.settings.tilt.action);
     const sidewaysToo = useEngineState(state => state.settings.tilt.sideways);
@@ -26,7 +26,7 @@ export function TiltCard({ sensing }: TiltCardProps) {
             {sensing && (
                 <Block>
                     <Gauge />
-                    <Button kind="soft" icon={Crosshair} label={TILT.rebaseline} onPress={tilt.rebaseline} />
+                    <Button kind="soft" icon={Crosshair} label={TILT.rebaseline} onPress={() => send('rebaseline')} />
                 </Block>
             )}
             <Block>

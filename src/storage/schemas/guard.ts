@@ -35,7 +35,7 @@ export const GUARD_SCHEMAS = {
         ...switches,
         mode: oneOf(MODES, 'both'),
         /** What "Start dim with guard" goes back to from Pattern. */
-        modeWithDim: oneOf(['dim', 'both'], 'both'),
+        modeWithDim: oneOf(['dim', 'both'] as const, 'both'),
         /** Why the guard was switched off unasked, and how its switches stood. */
         stopReason: orNull(v.picklist(STOP_REASONS)),
         beforeStop: orNull(v.object(switches)),

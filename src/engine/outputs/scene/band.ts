@@ -1,6 +1,6 @@
-import { HANDLE_LABELS } from '../../../constants/shell';
+import { HANDLE_LABELS } from '../../../constants/controls';
 import type { Settings } from '../../../storage/documents';
-import type { Band } from './types';
+import type { Band, Surround } from './types';
 
 const HANDLE_SIZE = 48;
 const HANDLE_GAP = 8;
@@ -20,7 +20,7 @@ const clamp = (value: number, min: number, max: number) => Math.min(Math.max(val
 const bandHeight = (cover: Cover, screen: Size) => Math.min(cover.bandHeight, Math.round(screen.height * MAX_SHARE));
 
 /** Where the band and its handle lie. The handle sits below the band, or above it near the foot of the screen. */
-export function bandLayout(cover: Cover, screen: Size): Omit<Band, 'surround'> {
+export function bandLayout(cover: Cover, screen: Size): Omit<Band, keyof Surround> {
     const height = bandHeight(cover, screen);
     const top = Math.round(cover.bandPosition * (screen.height - height));
     const lowest = screen.height - BAR_MARGIN - HANDLE_SIZE;

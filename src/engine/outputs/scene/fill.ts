@@ -1,31 +1,17 @@
-import type { PatternId, Tint } from '../../../storage/documents';
+import type { Tint } from '../../../storage/documents';
+import { MAX_COVER, onMarks, type Profile } from '../../protection/profile';
 import { patternTile } from './patterns';
-import type { Fill, Paint, Pattern, Tile } from './types';
-
-/** The screen never turns fully black. */
-export const MAX_ALPHA = 0.92;
+import type { Fill, Paint, Pattern, Surround, Tile } from './types';
 
 export const TINT_COLORS: Record<Tint, string> = { black: '#000000', warm: '#1a0d00' };
 
-/** Black marks do almost nothing over dark apps. */
-const DARK_MARK = '#545454';
-/** Slate in dark mode, so that the band's own grey marks show where it lies. */
-const SURROUND_MARKS = { light: '#4d4d4d', dark: '#50668f' };
-const SURROUND_DENSITY = 4;
+export const CLEAR: Fill = { ground: { color: TINT_COLORS.black, alpha: 0 }, pattern: null };
 
-/** What to draw, in percent. */
-export interface Layers {
-    dim: number;
-    tint: Tint;
-    pattern: { patternId: PatternId; density: number; opacity: number } | null;
-}
-
-/** What it is drawn on. */
+/** What a profile is drawn on. */
 export interface Canvas {
     cap: number;
     windowAlpha: number;
-    dark: boolean;
-    shift: number;
+    placing: number;
 }
 
 /** Rescales for the window's own alpha, so that 60 % shows as 60 %. */
@@ -35,35 +21,40 @@ const paint = (color: string, alpha: number, { cap, windowAlpha }: Canvas): Pain
 });
 
 /** Irrational steps spread successive offsets evenly over the tile, against burn-in. */
-const placed = (tile: Tile, mark: Paint, { shift }: Canvas): Pattern => ({
+const placed = (tile: Tile, mark: Paint, { placing }: Canvas): Pattern => ({
     tile,
     mark,
-    offsetX: Math.floor(((shift * 0.754878) % 1) * tile.size),
-    offsetY: Math.floor(((shift * 0.56984) % 1) * tile.size),
+    offsetX: Math.floor(((placing * 0.754878) % 1) * tile.size),
+    offsetY: Math.floor(((placing * 0.56984) % 1) * tile.size),
 });
 
-export function layersFill({ dim, tint, pattern }: Layers, canvas: Canvas): Fill {
-    const color = TINT_COLORS[tint];
+function layersFill(profile: Profile, canvas: Canvas): Fill {
+    const color = TINT_COLORS[profile.tint];
+    const tile = profile.pattern && patternTile(profile.pattern.patternId, profile.pattern.density);
     return {
-        ground: paint(color, dim / 100, canvas),
-        pattern:
-            pattern &&
-            placed(
-                patternTile(
-                    canvas.dark && pattern.patternId === 'noise' ? 'specks' : pattern.patternId,
-                    pattern.density,
-                ),
-                paint(canvas.dark ? DARK_MARK : color, (dim + pattern.opacity) / 100, canvas),
-                canvas,
-            ),
+        ground: paint(color, profile.dim / 100, canvas),
+        pattern: tile && placed(tile, paint(color, onMarks(profile) / 100, canvas), canvas),
     };
 }
 
 /** Cover at the cap. Under a lower cap plain black leaves text readable, so a second tone breaks it up. */
-export function surroundFill(canvas: Canvas): Fill {
-    const mark = paint(SURROUND_MARKS[canvas.dark ? 'dark' : 'light'], 1, canvas);
+function surroundFill(canvas: Canvas): Fill {
     return {
         ground: paint(TINT_COLORS.black, 1, canvas),
-        pattern: canvas.cap < MAX_ALPHA ? placed(patternTile('specks', SURROUND_DENSITY), mark, canvas) : null,
+        pattern:
+            canvas.cap < MAX_COVER / 100 ? placed(patternTile('specks', 4), paint('#383838', 1, canvas), canvas) : null,
+    };
+}
+
+/** What a profile paints: over the whole screen, or in the band and around it. */
+export function profileFills(profile: Profile, canvas: Canvas): { fill: Fill; surround: Surround | null } {
+    if (profile.shape === 'whole') {
+        return { fill: layersFill(profile, canvas), surround: null };
+    }
+    const takesTouches = profile.shape === 'blackout';
+    const surround = surroundFill(takesTouches ? { ...canvas, cap: MAX_COVER / 100, windowAlpha: 1 } : canvas);
+    return {
+        fill: layersFill(profile.dim > 0 ? { ...profile, pattern: null } : profile, canvas),
+        surround: { surround, hairline: paint('#8a919c', 1, canvas), takesTouches },
     };
 }

@@ -1,6 +1,6 @@
 import type { Settings } from '../../../storage/documents';
 import type { Context } from '../../context';
-import type { Handlers } from '../../events';
+import type { Command, Handlers } from '../../events';
 import { distance, type Touch } from '../../inputs/touch';
 import type { HandleEvent, HandleMove } from './ports';
 import { movedPosition } from './band';
@@ -9,7 +9,7 @@ import { movedPosition } from './band';
 const TAP_SLOP = 8;
 
 /** Dragging the handle moves the band. A tap, or a drag across the middle, sends the handle to the other edge. */
-export function createHandle({ get, storage }: Context) {
+export function createHandle({ get, storage }: Context, send: (command: Command) => void) {
     let drag: { from: Touch; cover: Settings['cover']; moved: boolean } | null = null;
 
     function move(how: HandleMove) {
@@ -38,7 +38,7 @@ export function createHandle({ get, storage }: Context) {
                 handleEdge: touch.x < phone.width / 2 ? 'left' : 'right',
             });
         } else if (touch.phase === 'up') {
-            move('swap');
+            send('adjust');
         }
         if (touch.phase === 'up' || touch.phase === 'cancel') {
             drag = null;

@@ -27,3 +27,12 @@ export interface Fill {
     ground: Paint;
     pattern: Pattern | null;
 }
+
+/** What lies above and below the reading window's band. */
+export interface Surround {
+    surround: Fill;
+    /** A line 1 dp high just inside each edge of the band. It replaces what is beneath. */
+    hairline: Paint;
+    /** The surround is two windows of its own that take touches. Their alpha is 1, whatever the Scene's `windowAlpha`. */
+    takesTouches: boolean;
+}

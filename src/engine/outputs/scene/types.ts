@@ -1,5 +1,7 @@
-import type { Fill } from './paint';
+import type { Host } from '../../protection/surface';
+import type { Fill, Surround } from './paint';
 
+export type { Host };
 export type * from './paint';
 
 /** A round, touchable window of its own; `x` and `y` are its top left corner. */
@@ -12,10 +14,9 @@ export interface Handle {
 }
 
 /** The reading window: the Scene's fill shows in this strip, and `surround` everywhere else. */
-export interface Band {
+export interface Band extends Surround {
     top: number;
     height: number;
-    surround: Fill;
     handle: Handle;
 }
 
@@ -26,8 +27,6 @@ export interface PanicFace {
     hint: string | null;
     crash: { title: string; close: string; cardColor: string; textColor: string } | null;
 }
-
-export type Host = 'overlay' | 'accessibility';
 
 /** Everything drawn over the screen. Lengths are dp from the display's top left corner; colours are `#rrggbb`. */
 export interface Scene {

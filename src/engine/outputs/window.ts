@@ -1,0 +1,72 @@
+import equal from 'fast-deep-equal';
+import type { Context } from '../context';
+import type { Cover } from '../protection/cover';
+import { NO_COVER, type Recorder } from './outcome';
+import { createOutput } from './output';
+import { clearScene, holdsTouches } from './scene/build';
+import type { Scene } from './scene/types';
+
+/** A Scene, and the cover that it stands for. */
+interface Drawing {
+    scene: Scene | null;
+    cover: Cover;
+}
+
+/** Puts Scenes on the screen, and records which cover is really there. */
+export function createWindowOutput({ get, ports, report }: Context, record: Recorder) {
+    /** Undefined while it is not known. */
+    let drawn: Scene | null | undefined = null;
+
+    async function draw(scene: Scene | null) {
+        const before = drawn;
+        drawn = scene;
+        if (scene) {
+            return ports.overlay.show(scene);
+        }
+        try {
+            await ports.overlay.hide();
+        } catch (error) {
+            // Whether it succeeds or fails, showing something else ends a window's hold on the phone.
+            if (before && holdsTouches(before)) {
+                await ports.overlay.show({ ...clearScene(get()), host: before.host }).catch(report);
+                record({ shown: NO_COVER });
+            }
+            throw error;
+        }
+        record({ patternPlacing: get().outcome.patternPlacing + 1 });
+    }
+
+    async function apply({ scene, cover }: Drawing) {
+        if (!equal(scene, drawn)) {
+            await draw(scene);
+        }
+        const { shown, fallback } = get().outcome;
+        if (cover.reason === 'tilt' && !['tilt', 'panic'].includes(shown.reason)) {
+            ports.phone.haptic();
+        }
+        const onFallback = fallback && scene?.host === 'overlay';
+        record({ shown: cover, fallback: onFallback }, { show: false, hide: false, fullCoverWindow: onFallback });
+    }
+
+    function onFailure(error: unknown, { scene }: Drawing) {
+        report(error);
+        drawn = undefined;
+        if (scene?.host === 'accessibility') {
+            record({ fallback: true }, { fullCoverWindow: true });
+        } else {
+            record(scene ? { shown: NO_COVER } : {}, { show: scene !== null, hide: scene === null });
+        }
+    }
+
+    const output = createOutput<Drawing>({ apply, onFailure });
+    return {
+        ...output,
+        /** The phone has taken the windows away by itself. */
+        forget() {
+            drawn = undefined;
+            output.forget();
+            record({ shown: NO_COVER });
+        },
+        isOnFullCover: () => drawn?.host === 'accessibility',
+    };
+}

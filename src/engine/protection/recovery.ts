@@ -1,0 +1,89 @@
+import type { Context } from '../context';
+import { inUse } from '../inputs/phoneStatus';
+import type { State } from '../state';
+import { resolve } from './resolve';
+
+export const FIRST_RETRY_MS = 250;
+export const LONGEST_RETRY_MS = 20_000;
+const CRASH_LIMIT = 3;
+export const CRASH_WINDOW_MS = 5 * 60_000;
+
+const storageFails = ({ storage }: State) => storage.saveFailed || storage.unreadable.length > 0;
+
+const countFailures = (state: State) =>
+    state.outcome.failed.length + Number(storageFails(state)) + Number(state.filter.failing);
+
+/** Were the process to die or be frozen now, something wanted would stay undone. */
+function unfinished(state: State): boolean {
+    const { launch, outcome, recovery } = state;
+    const starting = !launch.ready || (resolve(state).needsService && !outcome.serviceRunning);
+    return !recovery.crashing && (starting || countFailures(state) > 0);
+}
+
+/**
+ * The one policy for every failure: keep the intent and whatever still works, and try again, after a wait that
+ * doubles and at each chance. Only a run of crashes stops that, until the user is back.
+ */
+export function createRecovery(
+    { get, writerOf, watch, storage, deadlines, ports }: Context,
+    retries: Record<'outputs' | 'filter', () => void>,
+) {
+    const write = writerOf('recovery');
+    const nextTry = deadlines.alarm();
+
+    const setAlarm = (wanted: boolean) => ports.clock.setAlarm(wanted ? LONGEST_RETRY_MS : null);
+
+    /** Does nothing while nothing fails. */
+    function retry() {
+        const state = get();
+        if (unfinished(state)) {
+            setAlarm(true);
+        }
+        if (storageFails(state)) {
+            storage.sync();
+        }
+        if (state.outcome.failed.length > 0) {
+            retries.outputs();
+        }
+        if (state.filter.failing) {
+            retries.filter();
+        }
+    }
+
+    function retryIn(ms: number) {
+        nextTry.set(ports.clock.now() + ms, () => {
+            retryIn(Math.min(2 * ms, LONGEST_RETRY_MS));
+            retry();
+        });
+    }
+
+    /** The user is here, so even a start that has been crashing is made again. */
+    function restart() {
+        write({ crashing: false });
+        retry();
+    }
+
+    const wall = ports.clock.wall();
+    const crashes = ports.phone.crashTimes().filter(at => at <= wall && wall - at < CRASH_WINDOW_MS);
+    write({ crashing: crashes.length >= CRASH_LIMIT });
+    setAlarm(unfinished(get()));
+
+    watch(unfinished, setAlarm);
+    watch(countFailures, (count, before) => {
+        if (count > before) {
+            retryIn(FIRST_RETRY_MS);
+        } else if (count === 0) {
+            nextTry.clear();
+        }
+    });
+    watch(
+        ({ phone }) => inUse(phone),
+        unlocked => unlocked && write({ crashing: false }),
+    );
+    watch(
+        ({ screens }) => screens.visits,
+        () => write({ crashing: false }),
+    );
+
+    return { retry, restart };
+}

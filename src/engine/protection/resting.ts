@@ -1,0 +1,96 @@
+import type { Mode } from '../../storage/documents';
+import { hasPrivateApps, ruleOf } from '../inputs/appRules';
+import { fullCoverExpected } from '../inputs/fullCover';
+import type { State } from '../state';
+import { drawsNothing, joinedProfile, joinModes, modeProfile, orDefaultDim, type Profile } from './profile';
+
+export type RestingReason =
+    | 'paused'
+    | 'privateApp'
+    /** Android has not named the app in front, so it counts as private. */
+    | 'unknownApp'
+    /** Off was pressed in this private app. */
+    | 'liftedHere'
+    | 'neverApp'
+    | 'guard'
+    /** The guard is on, with a dim of nothing and no other layer. */
+    | 'nothingToDraw'
+    | 'off';
+
+/** What lies beneath any panic or tilt. */
+export interface Resting {
+    reason: RestingReason;
+    profile: Profile | null;
+    /** The layers that the profile was made from. */
+    mode?: Mode;
+    /** The private app whose own cover it is. */
+    ownedBy?: string;
+}
+
+/** The guard's layers and the shortcut's. While all is off, those that the master switch would give. */
+function guardModes({ settings: { guard }, schedule }: State): [Mode, Mode | null] {
+    return [guard.guardEnabled || schedule.active ? guard.mode : (guard.layer ?? guard.mode), guard.layer];
+}
+
+export const guardMode = (state: State) => joinModes(...guardModes(state));
+
+export const guardProfile = (state: State) => joinedProfile(state.settings, ...guardModes(state));
+
+/** The layers that the master switch, the schedule and the shortcut have on, whatever outranks them. */
+export function switchedOn(state: State): Mode | null {
+    const { guardEnabled, layer } = state.settings.guard;
+    return state.phone.canOverlay && (guardEnabled || layer || state.schedule.active) ? guardMode(state) : null;
+}
+
+const privateAppOnScreen = (state: State) =>
+    [state.front.app, ...state.front.others].find(app => ruleOf(state, app) === 'always') ?? undefined;
+
+export const inPrivateApp = (state: State) =>
+    privateAppOnScreen(state) !== undefined ||
+    (state.front.app === null && hasPrivateApps(state) && fullCoverExpected(state));
+
+/** What covers a private app: its own shape and intensity if it has them, and the usual cover if not. */
+export function privateCover(
+    { settings }: Pick<State, 'settings'>,
+    app: string | undefined,
+): Resting & { profile: Profile } {
+    const { mode, layer } = settings.guard;
+    const own = app === undefined ? undefined : settings.appRules.covers[app];
+    const layers = joinModes(joinModes(mode, layer), own ? 'dim' : null);
+    const profile = own
+        ? { ...modeProfile(settings, layers), dim: own.intensity, shape: own.shape }
+        : joinedProfile(settings, mode, layer);
+    // The shortcut's pattern goes on top of the default dim, and does not take its place.
+    const { dim } = orDefaultDim(mode === 'dim' ? { ...profile, pattern: null } : profile);
+    return {
+        reason: app ? 'privateApp' : 'unknownApp',
+        profile: { ...profile, dim },
+        mode: layers,
+        ownedBy: own && app,
+    };
+}
+
+const bare = (reason: RestingReason): Resting => ({ reason, profile: null });
+
+/** Pause, then the front app's rule, then the switches. Pause is the reason only where a cover would come back. */
+export function restingCover(state: State): Resting {
+    const { front, intent } = state;
+    if (inPrivateApp(state)) {
+        const app = privateAppOnScreen(state);
+        if (intent.pause && [front.app, app].includes(intent.pause.app)) {
+            return bare('paused');
+        }
+        return intent.lifted?.app === front.app ? bare('liftedHere') : privateCover(state, app);
+    }
+    if (switchedOn(state) === null) {
+        return bare('off');
+    }
+    if ([front.app, ...front.others].every(app => ruleOf(state, app) === 'never')) {
+        return bare('neverApp');
+    }
+    const profile = guardProfile(state);
+    if (drawsNothing(profile)) {
+        return bare('nothingToDraw');
+    }
+    return intent.pause ? bare('paused') : { reason: 'guard', profile, mode: guardMode(state) };
+}

@@ -1,0 +1,23 @@
+import type { BadgeProps } from '../../components/Badge';
+import { BellOff } from '../../components/icons';
+import { LinkRow } from '../../components/Row';
+import { FILTER } from '../../constants/notifications';
+import { STATE_NAMES } from '../../constants/shell';
+import { type FilterStatus, filterStatus } from '../../engine/notifications/select';
+import { useEngineState } from '../../hooks/useEngine';
+import { useStack } from '../../hooks/useStack';
+
+const BADGES: Record<FilterStatus, BadgeProps> = {
+    on: { text: STATE_NAMES.on, tone: 'good' },
+    off: { text: STATE_NAMES.off, tone: 'quiet' },
+    needsAccess: { text: STATE_NAMES.needsPermission, tone: 'caution' },
+    needsPost: { text: STATE_NAMES.needsPermission, tone: 'caution' },
+    notConnected: { text: FILTER.badges.notConnected, tone: 'caution' },
+    unreadable: { text: FILTER.badges.unreadable, tone: 'alert' },
+};
+
+export function FilterRow() {
+    const { navigate } = useStack();
+    const badge = BADGES[useEngineState(filterStatus)];
+    return <LinkRow icon={BellOff} title={FILTER.title} badge={badge} onPress={() => navigate('Notifications')} />;
+}
