@@ -72,6 +72,8 @@ export interface PhoneConfig extends Zone {
     listenerStuck: boolean;
     /** Starting the foreground service kills the process. */
     serviceCrashes: boolean;
+    /** Android drops the unlock prompt without ever answering it. */
+    promptHangs: boolean;
     /** Answers each system prompt without showing it. */
     autoAnswer: Answer | null;
 }
@@ -175,6 +177,7 @@ export const FACTORY_DATA: PhoneData = {
     widgetAdded: false,
     listenerStuck: false,
     serviceCrashes: false,
+    promptHangs: false,
     autoAnswer: null,
     granted: [],
     postDenials: 0,
