@@ -1,6 +1,5 @@
-import { PACKAGES, TEST_PIN } from '../../dev/phone';
 import { DEFAULTS } from '../../src/storage/documents';
-import { EVERYTHING, GUARD_ON, openPhone, WITH_PIN } from '../engine/phones';
+import { GUARD_ON, openPhone } from '../engine/phones';
 
 const WARM = { dim: { intensity: 20, tint: 'warm' } };
 const UNREADABLE = { faults: { storageRead: { fail: true } } };
@@ -11,7 +10,11 @@ describe('a failed read', () => {
         expect(phone.engineState().settings).toEqual(DEFAULTS);
         expect(await phone.app.settings.save('dim', { intensity: 70 })).toBe(false);
         expect(phone.calls['settings.set']).toBeUndefined();
-        expect(phone.engineState().storage).toEqual({ saveFailed: true, unreadable: Object.keys(DEFAULTS) });
+        expect(phone.engineState().storage).toEqual({
+            saveFailed: true,
+            damaged: [],
+            unreadable: Object.keys(DEFAULTS),
+        });
     });
 
     test('is tried again, and changes made meanwhile go on top of what was stored', async () => {
@@ -24,7 +27,10 @@ describe('a failed read', () => {
         expect(phone.storedDocument('dim')).toMatchObject({ intensity: 70, tint: 'warm' });
         expect(phone.storedDocument('appRules').rules).toEqual({ 'a.b': 'never', 'c.d': 'never' });
         expect(phone.storedDocument('guard').guardEnabled).toBe(false);
-        expect([phone.engineState().storage, phone.pendingTimers]).toEqual([{ saveFailed: false, unreadable: [] }, 0]);
+        expect([phone.engineState().storage, phone.pendingTimers]).toEqual([
+            { saveFailed: false, damaged: [], unreadable: [] },
+            0,
+        ]);
     });
 });
 

@@ -1,8 +1,8 @@
-import type { Mode } from '../../storage/documents';
+import { DEFAULTS, type Mode } from '../../storage/documents';
 import { hasPrivateApps, ruleOf } from '../inputs/appRules';
 import { fullCoverExpected } from '../inputs/fullCover';
 import type { State } from '../state';
-import { drawsNothing, joinedProfile, joinModes, modeProfile, orDefaultDim, type Profile } from './profile';
+import { drawsNothing, joinedProfile, joinModes, type Profile } from './profile';
 
 export type RestingReason =
     | 'paused'
@@ -49,23 +49,23 @@ export const inPrivateApp = (state: State) =>
     privateAppOnScreen(state) !== undefined ||
     (state.front.app === null && hasPrivateApps(state) && fullCoverExpected(state));
 
-/** What covers a private app: its own shape and intensity if it has them, and the usual cover if not. */
+/** What covers a private app: its own shape and intensity if it has them, and the usual cover if not. Never nothing. */
 export function privateCover(
     { settings }: Pick<State, 'settings'>,
     app: string | undefined,
 ): Resting & { profile: Profile } {
     const { mode, layer } = settings.guard;
     const own = app === undefined ? undefined : settings.appRules.covers[app];
-    const layers = joinModes(joinModes(mode, layer), own ? 'dim' : null);
-    const profile = own
-        ? { ...modeProfile(settings, layers), dim: own.intensity, shape: own.shape }
-        : joinedProfile(settings, mode, layer);
-    // The shortcut's pattern goes on top of the default dim, and does not take its place.
-    const { dim } = orDefaultDim(mode === 'dim' ? { ...profile, pattern: null } : profile);
+    const layers = own ? joinModes(mode, 'dim') : mode;
+    const { intensity, shape } = own ?? { ...settings.dim, ...settings.cover };
+    const dim = {
+        ...settings.dim,
+        intensity: intensity === 0 && layers === 'dim' ? DEFAULTS.dim.intensity : intensity,
+    };
     return {
         reason: app ? 'privateApp' : 'unknownApp',
-        profile: { ...profile, dim },
-        mode: layers,
+        profile: { ...joinedProfile({ ...settings, dim }, layers, layer), shape },
+        mode: joinModes(layers, layer),
         ownedBy: own && app,
     };
 }
