@@ -1,85 +1,19 @@
-import type { PointerEvent } from 'react';
 import { SceneView } from '../../src/components/SceneView';
-import type { HandleMove, Touch } from '../../src/engine/events';
-import type { Handle, Host, PanicFace } from '../../src/engine/outputs/scene/types';
+import type { Band, Host } from '../../src/engine/outputs/scene/types';
 import { displaySize, touchFate, visibleScene } from '../phone/rules';
 import { phone, usePhone } from '../simulator';
-import { MoveVertical, X } from '../ui/icons';
-import { keepFocus } from './textFields';
+import { EdgeTabWindow, HandleWindow, PanelWindow, WayOutWindow } from './overlay/controls';
+import { PanicWindow } from './overlay/PanicWindow';
+import { forwardTouches } from './overlay/touches';
 
-const HANDLE_MOVES: HandleMove[] = ['up', 'down', 'swap'];
-
-/** Offsets, unlike client coordinates, are still in dp while the phone is scaled and tipped. */
-function locate({ nativeEvent }: PointerEvent): Partial<Touch> {
-    let { offsetX: x, offsetY: y } = nativeEvent;
-    for (let at = nativeEvent.target; at instanceof HTMLElement && !at.matches('.screen'); at = at.offsetParent) {
-        x += at.offsetLeft;
-        y += at.offsetTop;
-    }
-    const under = document.elementFromPoint(nativeEvent.clientX, nativeEvent.clientY);
-    return { x, y, onClose: Boolean(under?.closest('.crash button')) };
-}
-
-/** As the native windows do, forwards the first finger and takes no focus. A second finger cancels it. */
-function forwardTouches(send: (phase: Touch['phase'], at: Partial<Touch>) => void) {
-    const whileDown = (phase: Touch['phase']) => (event: PointerEvent) => {
-        if (event.currentTarget.hasPointerCapture(event.pointerId)) {
-            send(phase, locate(event));
-        }
-    };
-    return {
-        onPointerDown(event: PointerEvent) {
-            if (event.isPrimary) {
-                event.currentTarget.setPointerCapture(event.pointerId);
-            }
-            send(event.isPrimary ? 'down' : 'cancel', locate(event));
-        },
-        onMouseDown: keepFocus,
-        onPointerMove: whileDown('move'),
-        onPointerUp: whileDown('up'),
-        onPointerCancel: whileDown('cancel'),
-    };
-}
-
-function HandleWindow({ x, y, size, labels }: Handle) {
+/** They only take the touches. The Scene beneath has painted them. */
+function SurroundWindows({ top, height }: Band) {
+    const touches = forwardTouches(phone.touchSurround);
     return (
-        <div
-            className="handle"
-            role="group"
-            aria-label={labels.name}
-            style={{ left: x, top: y, width: size, height: size }}
-            {...forwardTouches(phone.touchHandle)}>
-            <MoveVertical size={20} />
-            {HANDLE_MOVES.map(move => (
-                <button key={move} className="reader-only" onClick={() => phone.moveHandleByReader(move)}>
-                    {labels[move]}
-                </button>
-            ))}
-        </div>
-    );
-}
-
-function PanicWindow({ crash, hint, releaseLabel }: PanicFace) {
-    return (
-        <div className="layer panic" data-testid="panic" {...forwardTouches(phone.touchPanic)}>
-            {crash && (
-                <div
-                    className="crash"
-                    role="alertdialog"
-                    aria-label={crash.title}
-                    style={{ background: crash.cardColor, color: crash.textColor }}>
-                    <p>{crash.title}</p>
-                    <button>
-                        <X size={20} />
-                        {crash.close}
-                    </button>
-                </div>
-            )}
-            {hint && <p className="hint">{hint}</p>}
-            <button className="reader-only" onClick={phone.releasePanicByReader}>
-                {releaseLabel}
-            </button>
-        </div>
+        <>
+            <div className="surround" data-testid="surround" style={{ top: 0, height: top }} {...touches} />
+            <div className="surround" data-testid="surround" style={{ top: top + height, bottom: 0 }} {...touches} />
+        </>
     );
 }
 
@@ -87,16 +21,25 @@ interface OverlayWindowProps {
     host: Host;
 }
 
-/** Stands in for the native window on one host. */
+/** Stands in for the native windows on one host, from the bottom up. */
 export function OverlayWindow({ host }: OverlayWindowProps) {
     const scene = usePhone(state => (state.scene?.host === host ? visibleScene(state) : null));
     const touches = usePhone(touchFate);
     const size = usePhone(displaySize);
     return (
         scene && (
-            <div className="layer overlay" data-testid="overlay" data-host={host} data-touches={touches}>
+            <div
+                className="layer overlay"
+                data-testid="overlay"
+                data-host={host}
+                data-touches={touches}
+                data-backlight={scene.backlight}>
                 <SceneView scene={scene} {...size} />
-                {scene.band && <HandleWindow {...scene.band.handle} />}
+                {scene.band?.takesTouches && <SurroundWindows {...scene.band} />}
+                {scene.handle && <HandleWindow {...scene.handle} />}
+                {scene.edgeTab && <EdgeTabWindow {...scene.edgeTab} />}
+                {scene.wayOut && <WayOutWindow {...scene.wayOut} />}
+                {scene.panel && <PanelWindow {...scene.panel} />}
                 {scene.panic && <PanicWindow {...scene.panic} />}
             </div>
         )

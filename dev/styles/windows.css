@@ -1,23 +1,139 @@
 /* What Sidelong's native windows draw besides the Scene. */
 .overlay[data-touches='passes'],
-.overlay[data-touches='passes'] > :not(.handle) * {
+.overlay svg,
+.overlay svg * {
     pointer-events: none;
 }
 
-.handle {
+/* A monitor has no backlight to turn down. This only hints at it: a phone gets far darker. */
+.screen:has(.overlay[data-backlight]) {
+    filter: brightness(0.6);
+}
+
+.surround {
     position: absolute;
-    display: grid;
-    place-items: center;
-    border-radius: 50%;
-    background: #21252c;
-    box-shadow: inset 0 0 0 1px #59626f;
+    width: 100%;
+    pointer-events: auto;
+    touch-action: none;
+}
+
+.control-window {
+    position: absolute;
+    overflow: clip;
     color: #eef0f3;
-    cursor: grab;
     pointer-events: auto;
     touch-action: none;
 
-    &:has(:focus-visible) {
+    button {
+        outline-offset: -3px;
+    }
+
+    button[aria-disabled='false']:active {
+        background: #80808040;
+    }
+
+    [aria-pressed='true'] {
+        color: #66a3ff;
+    }
+
+    [aria-disabled='true'] {
+        color: #59626f;
+        cursor: default;
+    }
+}
+
+.handle,
+.quick-controls {
+    background: #171a1f;
+    box-shadow: inset 0 0 0 1px #59626f;
+}
+
+.handle {
+    display: flex;
+    border-radius: 24px;
+
+    button:not(.reader-only) {
+        display: grid;
+        flex: 1;
+        place-items: center;
+        border-radius: 24px;
+    }
+
+    .grip {
+        cursor: grab;
+    }
+
+    &:has(.reader-only:focus-visible) {
         outline: 2px solid #66a3ff;
+    }
+}
+
+.quick-controls {
+    display: grid;
+    grid-template-rows: 28px 1fr;
+    padding: 6px;
+    border-radius: 20px;
+
+    p {
+        align-self: center;
+        color: #98a0ac;
+        font-size: 13px;
+        text-align: center;
+    }
+
+    b {
+        color: #eef0f3;
+        font: 13px var(--strong);
+        font-variant-numeric: tabular-nums;
+    }
+
+    div {
+        display: flex;
+    }
+
+    button {
+        display: grid;
+        flex: 1;
+        place-content: center;
+        justify-items: center;
+        gap: 4px;
+        border-radius: 14px;
+        font-size: 12px;
+    }
+}
+
+.way-out {
+    display: flex;
+    align-items: center;
+    justify-content: center;
+    gap: 8px;
+    border-radius: 24px;
+    background: #eef0f3;
+    color: #0d0f12;
+    font: 15px var(--strong);
+
+    &:active {
+        background: #d2d4d6;
+    }
+}
+
+.edge-tab {
+    &::before {
+        position: absolute;
+        inset: 2px 2px 2px auto;
+        width: 6px;
+        border-radius: 3px;
+        background: #98a0ac;
+        box-shadow: inset 0 0 0 1px #171a1f;
+        content: '';
+    }
+
+    &[data-edge='left']::before {
+        left: 2px;
+    }
+
+    &:active::before {
+        background: #66a3ff;
     }
 }
 

@@ -8,9 +8,11 @@ export const overlay: OverlayController = {
     show: scene => NativeOverlay.show(JSON.stringify(scene, tilesAsText)),
     hide: () => NativeOverlay.hide(),
     acknowledgeTouch: () => NativeOverlay.acknowledgeTouch(),
+    repeatTouch: () => NativeOverlay.repeatTouch(),
 };
 
 export const fullCover: FullCoverService = {
     watchFrontWindow: on => NativeOverlay.watchFrontWindow(on),
+    watchSignsOfLife: packageNames => NativeOverlay.watchSignsOfLife(packageNames),
     switchOff: () => NativeOverlay.switchOffFullCover(),
 };

@@ -5,7 +5,9 @@ export interface Spec extends TurboModule {
     show(sceneJson: string): Promise<void>;
     hide(): Promise<void>;
     acknowledgeTouch(): void;
+    repeatTouch(): void;
     watchFrontWindow(on: boolean): void;
+    watchSignsOfLife(packageNames: string[]): void;
     switchOffFullCover(): void;
 }
 

@@ -1,43 +1,37 @@
-import { HANDLE_LABELS } from '../../../constants/controls';
 import type { Settings } from '../../../storage/documents';
-import type { Band, Surround } from './types';
+import { clamp, highestUnderHandle, isLandscape, type Size, type Strip } from './frames';
 
-const HANDLE_SIZE = 48;
-const HANDLE_GAP = 8;
-/** Keeps the handle out from under the system's bars, which take touches first. */
-const BAR_MARGIN = 56;
 /** Leaves some surround in landscape, however tall the band is set. */
 const MAX_SHARE = 0.6;
+/** Android does not tell an overlay where another app's keyboard is. These fit a usual one and a line of draft. */
+const TYPING = { share: 0.46, least: 350, landscapeShare: 0.72 };
 
 type Cover = Settings['cover'];
 
-export interface Size {
-    width: number;
-    height: number;
-}
-
-const clamp = (value: number, min: number, max: number) => Math.min(Math.max(value, min), max);
 const bandHeight = (cover: Cover, screen: Size) => Math.min(cover.bandHeight, Math.round(screen.height * MAX_SHARE));
 
-/** Where the band and its handle lie. The handle sits below the band, or above it near the foot of the screen. */
-export function bandLayout(cover: Cover, screen: Size): Omit<Band, keyof Surround> {
-    const height = bandHeight(cover, screen);
-    const top = Math.round(cover.bandPosition * (screen.height - height));
-    const lowest = screen.height - BAR_MARGIN - HANDLE_SIZE;
-    const below = top + height + HANDLE_GAP;
-    const inset = screen.width > screen.height ? BAR_MARGIN : HANDLE_GAP;
-    return {
-        top,
-        height,
-        handle: {
-            x: cover.handleEdge === 'left' ? inset : screen.width - inset - HANDLE_SIZE,
-            y: clamp(below <= lowest ? below : top - HANDLE_GAP - HANDLE_SIZE, BAR_MARGIN, lowest),
-            size: HANDLE_SIZE,
-            labels: HANDLE_LABELS,
-        },
-    };
+const typingField = (screen: Size) => (isLandscape(screen) ? 'typingHeightLandscape' : 'typingHeight');
+
+/** It stays a band, and leaves the handle its room above. */
+const fitTyping = (height: number, screen: Size) =>
+    Math.round(clamp(height, screen.height / 4, screen.height - highestUnderHandle(screen)));
+
+function typingHeight(cover: Cover, screen: Size) {
+    const usual = isLandscape(screen)
+        ? screen.height * TYPING.landscapeShare
+        : Math.max(screen.height * TYPING.share, TYPING.least);
+    return fitTyping(cover[typingField(screen)] ?? usual, screen);
 }
 
-/** The `bandPosition` after moving the band down by `distance` dp. */
-export const movedPosition = (cover: Cover, screen: Size, distance: number) =>
-    clamp(cover.bandPosition + distance / (screen.height - bandHeight(cover, screen)), 0, 1);
+/** Where the band lies. For typing it reaches the foot of the screen. */
+export function bandLayout(cover: Cover, screen: Size, typing = false): Strip {
+    const height = typing ? typingHeight(cover, screen) : bandHeight(cover, screen);
+    const spare = screen.height - height;
+    return { top: typing ? spare : Math.round(cover.bandPosition * spare), height };
+}
+
+/** The setting that puts the band's top edge `distance` dp lower. */
+export const movedBand = (cover: Cover, screen: Size, typing: boolean, distance: number): Partial<Cover> =>
+    typing
+        ? { [typingField(screen)]: fitTyping(typingHeight(cover, screen) - distance, screen) }
+        : { bandPosition: clamp(cover.bandPosition + distance / (screen.height - bandHeight(cover, screen)), 0, 1) };

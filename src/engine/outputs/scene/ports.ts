@@ -2,7 +2,10 @@ import type { Touch } from '../../inputs/touch';
 import type { Scene } from './types';
 
 export interface OverlayController {
-    /** Replaces whatever is shown, on either host, and resolves once drawn. A rejection leaves no window on its host. */
+    /**
+     * Resolves once the Scene is drawn, or waits beneath a dark or locked screen. Only then do the other host's windows
+     * go. A rejection leaves nothing on the Scene's host, and on the other only a cover that passes every touch.
+     */
     show(scene: Scene): Promise<void>;
     hide(): Promise<void>;
     /** Proves that the engine is alive; see the `windowsAbandoned` event. */
@@ -13,5 +16,8 @@ export interface OverlayController {
 
 export type HandleMove = 'up' | 'down' | 'swap';
 
-/** A finger, or a screen reader's action, on the reading window. */
-export type HandleEvent = { type: 'handleTouch'; touch: Touch } | { type: 'handleMove'; move: HandleMove };
+/** A finger, or a screen reader's action, on the reading window's grip or its black surround. */
+export type HandleEvent =
+    | { type: 'handleTouch'; touch: Touch }
+    | { type: 'handleMove'; move: HandleMove }
+    | { type: 'surroundTouch'; touch: Touch };
