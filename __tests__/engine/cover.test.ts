@@ -69,7 +69,7 @@ describe("over Sidelong's own screens", () => {
     test('Side check has full strength over the whole screen, and leaves other apps their window', async () => {
         const phone = await openPhone(WINDOW);
         const end = await phone.act(phone.app.guard.beginSideCheck);
-        expect(look(phone)).toEqual([[0.72, 0.77], false]);
+        expect(look(phone)).toEqual([[0.72], false]);
         await phone.act(phone.goHome);
         expect(look(phone)).toEqual([[0.72], true]);
         await phone.act(() => [phone.openApp(), end()]);

@@ -46,7 +46,7 @@ function coverWords(state: State): Omit<ServiceNotice, 'actions'> {
         );
         return { title, body: ready };
     }
-    const mode = shown.switchedOn ? MODE_NAMES[shown.switchedOn] : '';
+    const mode = MODE_NAMES[shown.profile?.pattern ? (shown.profile.dim > 0 ? 'both' : 'pattern') : 'dim'];
     return { title, body: body ?? (shown.profile?.shape === 'whole' ? mode : NOTICES.inWindow(mode)) };
 }
 

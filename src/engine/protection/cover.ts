@@ -26,11 +26,8 @@ const PIN_PAD = { total: 40, marks: 40 };
 /** Eases over Sidelong's own screens, and passes touches for a call and the phone's lock screen. */
 function fitted(state: State, profile: Profile): Profile {
     const { phone, lock, screens } = state;
-    if (phone.app === 'visible' && screens.sideCheck) {
-        return { ...profile, shape: phone.multiWindow ? profile.shape : 'whole' };
-    }
     if (phone.app === 'visible' && !phone.multiWindow && (phone.focused || promptOnTop(state))) {
-        return eased(profile, lock.locked ? PIN_PAD : OWN_SCREENS);
+        return screens.sideCheck ? { ...profile, shape: 'whole' } : eased(profile, lock.locked ? PIN_PAD : OWN_SCREENS);
     }
     const needsTouches = !inUse(phone) || phone.ringing || phone.inCall;
     return needsTouches && profile.shape === 'blackout' ? { ...profile, shape: 'window' } : profile;

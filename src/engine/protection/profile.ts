@@ -11,7 +11,7 @@ import {
 /** In percent: the screen never turns fully black. */
 export const MAX_COVER = 92;
 
-/** A cover's layers, in percent, and its shape. Whoever draws it clips it at the window's cap. */
+/** A cover's shape, and the layers on the part that is read, in percent. Whoever draws it clips it at the cap. */
 export interface Profile {
     dim: number;
     tint: Tint;
@@ -50,10 +50,16 @@ export function modeProfile({ dim, pattern, cover }: Settings, mode: Mode): Prof
 }
 
 /** The layers of two modes together. Nowhere is it lighter than either of them alone. */
-export function joinedProfile(settings: Settings, mode: Mode, added: Mode | null): Profile {
+export function joinedProfile(settings: Settings, mode: Mode, added: Mode | null, shape: CoverShape): Profile {
     const joined = modeProfile(settings, joinModes(mode, added));
     const marks = Math.max(...[joined, modeProfile(settings, mode), modeProfile(settings, added ?? mode)].map(onMarks));
-    return { ...joined, pattern: joined.pattern && { ...joined.pattern, opacity: marks - joined.dim } };
+    // A reading window's band is clean, unless the pattern was asked for by itself or is all that there is.
+    const clean = shape !== 'whole' && joined.dim > 0 && mode !== 'pattern' && added !== 'pattern';
+    return {
+        ...joined,
+        shape,
+        pattern: joined.pattern && !clean ? { ...joined.pattern, opacity: marks - joined.dim } : null,
+    };
 }
 
 /** A private app and a tilt are covered even when the guard's own dim is set to nothing. */

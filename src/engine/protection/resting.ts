@@ -34,7 +34,8 @@ function guardModes({ settings: { guard }, schedule }: State): [Mode, Mode | nul
 
 export const guardMode = (state: State) => joinModes(...guardModes(state));
 
-export const guardProfile = (state: State) => joinedProfile(state.settings, ...guardModes(state));
+export const guardProfile = (state: State, shape = state.settings.cover.shape) =>
+    joinedProfile(state.settings, ...guardModes(state), shape);
 
 /** The layers that the master switch, the schedule and the shortcut have on, whatever outranks them. */
 export function switchedOn(state: State): Mode | null {
@@ -64,7 +65,7 @@ export function privateCover(
     };
     return {
         reason: app ? 'privateApp' : 'unknownApp',
-        profile: { ...joinedProfile({ ...settings, dim }, layers, layer), shape },
+        profile: joinedProfile({ ...settings, dim }, layers, layer, shape),
         mode: joinModes(layers, layer),
         ownedBy: own && app,
     };
