@@ -8,13 +8,19 @@ type Strip = [from: number, to: number];
 /**
  * The least and the most cover in a strip of the screen, read from screenshots. The app beneath is painted white for
  * one and black for the other: what is left of that difference is what the cover lets through, whatever its colour.
+ * A lowered backlight does not count.
  */
 export async function measureAlpha({ page, screen }: Simulator, [from, to]: Strip = [0.2, 0.35]) {
     const { x, y, width, height } = (await screen.boundingBox())!;
     const clip = { x: x + width * 0.2, y: y + height * from, width: width * 0.6, height: height * (to - from) };
     const over = async (filter: string) =>
-        PNG.sync.read(await page.screenshot({ clip, animations: 'disabled', style: `.apps { filter: ${filter} }` }))
-            .data;
+        PNG.sync.read(
+            await page.screenshot({
+                clip,
+                animations: 'disabled',
+                style: `.screen { filter: none !important } .apps { filter: ${filter} }`,
+            }),
+        ).data;
     const white = await over('brightness(0) invert(1)');
     const black = await over('brightness(0)');
     const alphas = new Set<number>();

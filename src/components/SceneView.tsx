@@ -1,12 +1,17 @@
 import { memo, useId } from 'react';
 import { PixelRatio } from 'react-native';
 import Svg, { Defs, G, Path, Pattern, Rect } from 'react-native-svg';
-import type { Fill, Scene, Shape, Tile } from '../engine/outputs/scene/types';
+import type { Fill, Painting, Shape, Tile } from '../engine/outputs/scene/paint';
 
 function outline(shape: Shape): string {
     switch (shape.kind) {
         case 'rect':
             return `M${shape.x} ${shape.y}h${shape.width}v${shape.height}h${-shape.width}z`;
+        case 'pill': {
+            const { x, y, width, height } = shape;
+            const end = `a${height / 2} ${height / 2} 0 0 1 0`;
+            return `M${x + height / 2} ${y}h${width - height}${end} ${height}h${height - width}${end} ${-height}z`;
+        }
         case 'circle': {
             const { x, y, radius } = shape;
             const half = `a${radius} ${radius} 0 0 1`;
@@ -63,21 +68,33 @@ function Strip({ fill: { ground, pattern }, windowAlpha, width, from, to }: Stri
 }
 
 interface SceneViewProps {
-    scene: Pick<Scene, 'fill' | 'band' | 'windowAlpha'>;
+    scene: Painting;
     width: number;
     height: number;
 }
 
-/** Paints a Scene as the overlay window does, without the handle or a panic's face. */
+/** Paints a Scene as the overlay's windows do, without their controls or a panic's face. */
 export function SceneView({ scene: { fill, band, windowAlpha }, width, height }: SceneViewProps) {
-    const top = band ? PixelRatio.roundToNearestPixel(band.top) : 0;
-    const bottom = band ? PixelRatio.roundToNearestPixel(band.top + band.height) : height;
-    const shared = { windowAlpha, width };
+    const inside = { windowAlpha, width };
+    if (!band) {
+        return (
+            <Svg width={width} height={height}>
+                <Strip {...inside} fill={fill} from={0} to={height} />
+            </Svg>
+        );
+    }
+    const top = PixelRatio.roundToNearestPixel(band.top);
+    const bottom = PixelRatio.roundToNearestPixel(band.top + band.height);
+    const line = PixelRatio.roundToNearestPixel(1);
+    const hairline = { ...inside, fill: { ground: band.hairline, pattern: null } };
+    const outside = { width, fill: band.surround, windowAlpha: band.takesTouches ? 1 : windowAlpha };
     return (
         <Svg width={width} height={height}>
-            <Strip {...shared} fill={fill} from={top} to={bottom} />
-            {band && <Strip {...shared} fill={band.surround} from={0} to={top} />}
-            {band && <Strip {...shared} fill={band.surround} from={bottom} to={height} />}
+            <Strip {...outside} from={0} to={top} />
+            <Strip {...hairline} from={top} to={top + line} />
+            <Strip {...inside} fill={fill} from={top + line} to={bottom - line} />
+            <Strip {...hairline} from={bottom - line} to={bottom} />
+            <Strip {...outside} from={bottom} to={height} />
         </Svg>
     );
 }

@@ -2,9 +2,10 @@ import type { PatternId, Tint } from '../storage/documents';
 import { percent } from './common';
 
 export const PREVIEW = {
-    off: 'Off',
-    guarded: 'Guarded',
-    live: 'Under the real cover now',
+    sides: {
+        bare: { left: 'Off', right: 'Guarded' },
+        covered: { left: 'In Sidelong', right: 'Guarded' },
+    },
     divider: 'Preview divider',
     share: (guarded: number) => `${percent(guarded)} guarded`,
     chat: [

@@ -1,26 +1,34 @@
+import { useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type PreviewFocus, previewScene } from '../../engine/outputs/scene/preview';
+import { type PreviewPlace, previewPainting } from '../../engine/outputs/scene/preview';
+import type { Profile } from '../../engine/protection/profile';
+import { guardProfile } from '../../engine/protection/resting';
+import type { State } from '../../engine/state';
 import { useEngineState } from '../../hooks/useEngine';
+import { useSize } from '../../hooks/useLayout';
 import { SceneView } from '../SceneView';
+import { aroundMessages } from './SampleChat';
 
-interface EffectProps {
-    focus: PreviewFocus;
-    width: number;
-    height: number;
-    /** Where the reading window lies in this preview. */
-    band?: { top: number; height: number };
+export interface EffectProps {
+    /** The cover to show, if it is not the guard's. */
+    profile?: (state: State) => Profile;
+    band?: PreviewPlace['band'];
 }
 
-/** Lays the guard over its parent, unless the real one is over the whole app already. */
-export function Effect({ focus, band, ...size }: EffectProps) {
-    const scene = useEngineState(state => previewScene(state, focus));
+/** Makes its parent look as another app does under the cover, whatever really lies over Sidelong. */
+export function Effect({ profile = guardProfile, band = aroundMessages(1, 1) }: EffectProps) {
+    const view = useRef<View>(null);
+    const [size, onLayout] = useSize();
+    const [corner, setCorner] = useState({ x: 0, y: 0 });
+    const painting = useEngineState(state => previewPainting(state, profile(state), { ...corner, band }));
+    useLayoutEffect(() => view.current?.measureInWindow((x, y) => setCorner({ x, y })), [size]);
     return (
-        scene && (
-            <View aria-hidden testID="preview-effect" style={styles.effect}>
-                <SceneView scene={{ ...scene, band: scene.band && { ...scene.band, ...band } }} {...size} />
-            </View>
-        )
+        <View ref={view} aria-hidden testID="preview-effect" onLayout={onLayout} style={styles.effect}>
+            <SceneView scene={painting} {...size} />
+        </View>
     );
 }
 
-const styles = StyleSheet.create({ effect: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+    effect: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+});

@@ -4,26 +4,23 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { PREVIEW } from '../../constants/guard';
-import type { PreviewFocus } from '../../engine/outputs/scene/preview';
 import { useSize } from '../../hooks/useLayout';
+import { useProtection } from '../../hooks/useProtection';
 import { SPACE, TARGET } from '../../theme';
 import { Adjustable } from '../Adjustable';
 import { ChevronsLeftRight } from '../icons';
-import { Effect } from './Effect';
+import { Effect, type EffectProps } from './Effect';
 import { Knob } from './Knob';
-import { SampleChat } from './SampleChat';
+import { aroundMessages, chatHeight, SampleChat } from './SampleChat';
 import { Stage, Tag } from './Stage';
 
 /** The divider's place, in percent of the width. */
 const SPLIT = { min: 5, max: 95, step: 5 };
-const LINE_HEIGHT = 40;
+const TAG_ROOM = 24;
 
-interface ComparisonProps {
-    focus: PreviewFocus;
-}
-
-function Comparison({ focus }: ComparisonProps) {
-    const [{ width, height }, onLayout] = useSize();
+function Comparison(effect: EffectProps) {
+    const [{ width }, onLayout] = useSize();
+    const sides = PREVIEW.sides[useProtection(({ shown }) => (shown.profile ? 'covered' : 'bare'))];
     const [settled, setSettled] = useState(40);
     const split = useSharedValue(settled);
     const drag = usePanGesture({
@@ -48,11 +45,11 @@ function Comparison({ focus }: ComparisonProps) {
             <View collapsable={false} onLayout={onLayout} style={StyleSheet.absoluteFill}>
                 <Animated.View style={[styles.clip, along]}>
                     <Animated.View style={[StyleSheet.absoluteFill, still]}>
-                        <Effect focus={focus} width={width} height={height} />
+                        <Effect {...effect} />
                     </Animated.View>
                 </Animated.View>
-                <Tag side="left">{PREVIEW.off}</Tag>
-                <Tag side="right">{PREVIEW.guarded}</Tag>
+                <Tag side="left">{sides.left}</Tag>
+                <Tag side="right">{sides.right}</Tag>
                 <Animated.View style={[styles.divider, along]}>
                     <Adjustable
                         label={PREVIEW.divider}
@@ -69,19 +66,17 @@ function Comparison({ focus }: ComparisonProps) {
     );
 }
 
-interface PreviewProps extends ComparisonProps {
+interface PreviewProps extends Pick<EffectProps, 'profile'> {
     lines?: number;
 }
 
-/** Sample content, bare on one side of a divider and under the guard on the other. */
-export const Preview = memo(({ focus, lines = 3 }: PreviewProps) => {
-    return (
-        <Stage style={{ height: lines * LINE_HEIGHT + TARGET }}>
-            <SampleChat lines={lines} />
-            <Comparison focus={focus} />
-        </Stage>
-    );
-});
+/** Sample content, as it is on one side of a divider and under the true cover on the other. */
+export const Preview = memo(({ profile, lines = 3 }: PreviewProps) => (
+    <Stage style={{ height: chatHeight(lines) + TAG_ROOM }}>
+        <SampleChat lines={lines} />
+        <Comparison profile={profile} band={aroundMessages(1, lines - 2)} />
+    </Stage>
+));
 
 const styles = StyleSheet.create({
     clip: { flex: 1, overflow: 'hidden' },

@@ -4,6 +4,18 @@ import { PREVIEW } from '../../constants/guard';
 import { SAMPLE, SPACE } from '../../theme';
 import { Text } from '../Text';
 
+const MARGIN = 14;
+const BUBBLE = 32;
+const GAP = 10;
+
+export const chatHeight = (lines: number) => 2 * MARGIN + lines * (BUBBLE + GAP) - GAP;
+
+/** A strip that holds `count` messages whole, after the first `skipped`. */
+export const aroundMessages = (skipped: number, count: number) => ({
+    top: MARGIN + skipped * (BUBBLE + GAP) - GAP / 2,
+    height: count * (BUBBLE + GAP),
+});
+
 interface SampleChatProps {
     lines: number;
 }
@@ -13,7 +25,12 @@ export const SampleChat = memo(({ lines }: SampleChatProps) => (
     <View aria-hidden style={styles.chat}>
         {PREVIEW.chat.slice(0, lines).map((line, index) => (
             <View key={line} style={[styles.bubble, index % 2 === 1 && styles.sent]}>
-                <Text variant="detail" allowFontScaling={false} selectable={false} style={styles.words}>
+                <Text
+                    variant="detail"
+                    numberOfLines={1}
+                    allowFontScaling={false}
+                    selectable={false}
+                    style={styles.words}>
                     {line}
                 </Text>
             </View>
@@ -22,12 +39,14 @@ export const SampleChat = memo(({ lines }: SampleChatProps) => (
 ));
 
 const styles = StyleSheet.create({
-    chat: { flex: 1, gap: SPACE.sm, padding: 14, backgroundColor: SAMPLE.paper },
+    chat: { flex: 1, gap: GAP, padding: MARGIN, backgroundColor: SAMPLE.paper },
     bubble: {
         alignSelf: 'flex-start',
+        justifyContent: 'center',
+        maxWidth: '100%',
+        height: BUBBLE,
         paddingHorizontal: SPACE.md,
-        paddingVertical: 7,
-        borderRadius: 16,
+        borderRadius: BUBBLE / 2,
         backgroundColor: SAMPLE.received,
     },
     sent: { alignSelf: 'flex-end', backgroundColor: SAMPLE.sent },

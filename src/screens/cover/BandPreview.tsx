@@ -39,7 +39,7 @@ export function BandPreview() {
     return (
         <Stage onLayout={onLayout} style={styles.stage}>
             <SampleChat lines={PREVIEW.chat.length} />
-            <Effect focus="cover" width={width} height={HEIGHT} band={{ top, height }} />
+            <Effect band={{ top, height }} />
             <View style={[styles.edges, { top, height }]} />
             <Tag side="left">{COVER.dragHint}</Tag>
             <Tag side="right">{COVER.heightValue(height)}</Tag>

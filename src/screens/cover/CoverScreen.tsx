@@ -36,7 +36,7 @@ export function CoverScreen({ navigation }: ScreenProps<'Cover'>) {
                         value={now.shape}
                         onChange={shape => settings.save('cover', { shape })}
                     />
-                    {now.shape === 'window' ? <BandPreview /> : <Preview focus="guard" lines={4} />}
+                    {now.shape === 'window' ? <BandPreview /> : <Preview lines={4} />}
                     <Hint>{COVER.shapeDetails[now.shape]}</Hint>
                 </Block>
                 {now.shape === 'window' && (

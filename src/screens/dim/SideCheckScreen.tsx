@@ -36,7 +36,7 @@ function Specimen({ code, sentence }: ReturnType<typeof drawSecret>) {
                 </Text>
                 <Text centred>{sentence}</Text>
             </SchemeContext>
-            <Effect focus="guard" {...size} />
+            <Effect />
         </Stage>
     );
 }

@@ -14,7 +14,7 @@ export function PatternsScreen() {
     const limit = useEngineState(opacityLimit);
     const cap = useEngineState(intensityLimit);
     return (
-        <Page title={PATTERNS.title} subtitle={PATTERNS.subtitle} lead={<Preview focus="pattern" />}>
+        <Page title={PATTERNS.title} subtitle={PATTERNS.subtitle} lead={<Preview />}>
             <MissingLayerNotice layer="pattern" />
             <PatternGrid />
             <Card>

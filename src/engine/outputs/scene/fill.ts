@@ -1,11 +1,17 @@
 import type { Tint } from '../../../storage/documents';
 import { MAX_COVER, onMarks, type Profile } from '../../protection/profile';
-import { patternTile } from './patterns';
+import { DASHES, patternTile } from './patterns';
 import type { Fill, Paint, Pattern, Surround, Tile } from './types';
 
 export const TINT_COLORS: Record<Tint, string> = { black: '#000000', warm: '#1a0d00' };
 
 export const CLEAR: Fill = { ground: { color: TINT_COLORS.black, alpha: 0 }, pattern: null };
+
+const DASH_COLOR = '#383838';
+const HAIRLINE_COLOR = '#8a919c';
+/** Marks cannot pass the cap, so near it the gaps stay this much lighter: the least that still shows a pattern. */
+const FAINTEST_MARKS = 0.02;
+const UNLIMITED = { cap: 1, windowAlpha: 1 };
 
 /** What a profile is drawn on. */
 export interface Canvas {
@@ -15,7 +21,7 @@ export interface Canvas {
 }
 
 /** Rescales for the window's own alpha, so that 60 % shows as 60 %. */
-const paint = (color: string, alpha: number, { cap, windowAlpha }: Canvas): Paint => ({
+const paint = (color: string, alpha: number, { cap, windowAlpha }: Omit<Canvas, 'placing'>): Paint => ({
     color,
     alpha: Math.min(alpha, cap) / windowAlpha || 0,
 });
@@ -29,21 +35,24 @@ const placed = (tile: Tile, mark: Paint, { placing }: Canvas): Pattern => ({
 });
 
 function layersFill(profile: Profile, canvas: Canvas): Fill {
-    const color = TINT_COLORS[profile.tint];
-    const tile = profile.pattern && patternTile(profile.pattern.patternId, profile.pattern.density);
+    const { dim, tint, pattern } = profile;
+    const tone = (alpha: number) => paint(TINT_COLORS[tint], alpha, canvas);
+    if (!pattern) {
+        return { ground: tone(dim / 100), pattern: null };
+    }
     return {
-        ground: paint(color, profile.dim / 100, canvas),
-        pattern: tile && placed(tile, paint(color, onMarks(profile) / 100, canvas), canvas),
+        ground: tone(Math.max(0, Math.min(dim / 100, canvas.cap - FAINTEST_MARKS))),
+        pattern: placed(patternTile(pattern.patternId, pattern.density), tone(onMarks(profile) / 100), canvas),
     };
 }
 
-/** Cover at the cap. Under a lower cap plain black leaves text readable, so a second tone breaks it up. */
-function surroundFill(canvas: Canvas): Fill {
-    return {
-        ground: paint(TINT_COLORS.black, 1, canvas),
-        pattern:
-            canvas.cap < MAX_COVER / 100 ? placed(patternTile('specks', 4), paint('#383838', 1, canvas), canvas) : null,
-    };
+/** Under a lower cap plain black leaves text readable, so either dashes break it up or the black takes touches. */
+function surroundOf({ shape }: Profile, canvas: Canvas): Surround {
+    const limited = canvas.cap < MAX_COVER / 100;
+    const takesTouches = limited && shape === 'blackout';
+    const ground = paint(TINT_COLORS.black, MAX_COVER / 100, takesTouches ? UNLIMITED : canvas);
+    const pattern = limited && !takesTouches ? placed(DASHES, paint(DASH_COLOR, 1, canvas), canvas) : null;
+    return { surround: { ground, pattern }, hairline: paint(HAIRLINE_COLOR, 1, canvas), takesTouches };
 }
 
 /** What a profile paints: over the whole screen, or in the band and around it. */
@@ -51,10 +60,8 @@ export function profileFills(profile: Profile, canvas: Canvas): { fill: Fill; su
     if (profile.shape === 'whole') {
         return { fill: layersFill(profile, canvas), surround: null };
     }
-    const takesTouches = profile.shape === 'blackout';
-    const surround = surroundFill(takesTouches ? { ...canvas, cap: MAX_COVER / 100, windowAlpha: 1 } : canvas);
     return {
         fill: layersFill(profile.dim > 0 ? { ...profile, pattern: null } : profile, canvas),
-        surround: { surround, hairline: paint('#8a919c', 1, canvas), takesTouches },
+        surround: surroundOf(profile, canvas),
     };
 }

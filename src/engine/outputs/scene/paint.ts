@@ -5,7 +5,8 @@ export interface Paint {
 }
 
 export type Shape =
-    | { kind: 'rect'; x: number; y: number; width: number; height: number }
+    /** A pill is a rectangle, wider than it is high, with half circles for ends. */
+    | { kind: 'rect' | 'pill'; x: number; y: number; width: number; height: number }
     | { kind: 'circle'; x: number; y: number; radius: number }
     | { kind: 'polygon'; points: [x: number, y: number][] };
 
@@ -35,4 +36,11 @@ export interface Surround {
     hairline: Paint;
     /** The surround is two windows of its own that take touches. Their alpha is 1, whatever the Scene's `windowAlpha`. */
     takesTouches: boolean;
+}
+
+/** The part of a Scene that is only paint. */
+export interface Painting {
+    windowAlpha: number;
+    fill: Fill;
+    band: (Surround & { top: number; height: number }) | null;
 }
