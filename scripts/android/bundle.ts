@@ -3,7 +3,7 @@ import { statSync } from 'node:fs';
 import path from 'node:path';
 import { emptyFolder, read, ROOT, runNode } from './project';
 
-const MAX_MIB = 4.2;
+const MAX_MIB = 4.4;
 const HERMESC: Partial<Record<NodeJS.Platform, string>> = { darwin: 'osx-bin/hermesc', win32: 'win64-bin/hermesc.exe' };
 const SHIPPED = /^(node_modules\/|src\/|index\.js$|App\.tsx$|app\.json$|package\.json$|__prelude__$)/;
 

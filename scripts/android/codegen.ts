@@ -28,9 +28,11 @@ function abstractMethods(java: string): string[] {
     });
 }
 
+const onOneLine = (head: string) => head.replace(/\s+/g, ' ').replace('( ', '(').replace(', )', ')');
+
 function overrides(kotlin: string): string[] {
     return [...kotlin.matchAll(/override fun (?!invalidate)(\w+\([^)]*\))(?:: (\w+))?/g)].map(
-        ([, head, result = 'Unit']) => `${head}: ${result}`,
+        ([, head = '', result = 'Unit']) => `${onOneLine(head)}: ${result}`,
     );
 }
 

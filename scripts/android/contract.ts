@@ -18,7 +18,6 @@ const SPELLED_IN: Record<string, string[]> = {
     'notifications/AppDirectory.kt': ['AppFacts'],
     'notifications/NotificationFacts.kt': ['NotificationFacts'],
     'overlay/Finger.kt': ['Touch'],
-    'overlay/FullCoverService.kt': ['FrontWindow'],
     'overlay/Scene.kt': [
         'Scene',
         'Host',
@@ -34,6 +33,7 @@ const SPELLED_IN: Record<string, string[]> = {
     'overlay/TileShaders.kt': ['Tile', 'Shape'],
     'shortcuts/AddRequests.kt': ['AddResult'],
     'system/Events.kt': ['PhoneEvent', 'PanicEvent', 'HandleEvent', 'NotificationEvent'],
+    'system/FrontWindow.kt': ['FrontWindow'],
     'system/PhoneStatus.kt': ['PhoneStatus', 'Zone'],
     'system/SystemPages.kt': ['SystemPage'],
 };

@@ -25,6 +25,7 @@ function declarations(main: Files): string[] {
 const namedByXml = (text: string) => [
     ...pairs(text, /[">]@([a-z]+)\/([\w.]+)/g),
     ...captures(text, /android:name="(\.[\w.]+)"/g).map(name => `app.sidelong${name}`),
+    ...captures(text, /android:targetClass="([\w.]+)"/g),
 ];
 
 const namedByKotlin = (text: string) => [

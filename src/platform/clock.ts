@@ -18,6 +18,7 @@ export function createClock(): Clock {
     return {
         now: () => NativeClock.now(),
         wall: () => Date.now(),
+        setAlarm: inMs => (inMs === null ? NativeClock.cancelAlarm() : NativeClock.setAlarm(inMs)),
         delay(ms, run) {
             const id = ++lastId;
             waiting.set(id, run);

@@ -28,12 +28,16 @@ export const phone: Phone = {
                 return 'denied';
             }
         }
-        // Even with the permission, the channel can be off in Settings.
+        // React Native cannot tell a first prompt that was dismissed from a second refusal, so both end as blocked,
+        // and the next request asks Android again. Even with the permission, the channel can be off in Settings.
         return status().canPost ? 'granted' : 'blocked';
     },
     openPage: page => NativePhone.openPage(page),
     openNotificationSettings: packageName => NativePhone.openNotificationSettings(packageName),
     openApp: () => NativePhone.openApp(),
+    closeShade: () => NativePhone.closeShade(),
+    crashTimes: () => NativePhone.crashTimes(),
+    setAppDark: dark => NativePhone.setAppDark(dark),
     setAppPrivate: on => NativePhone.setAppPrivate(on),
     revealApp: () => NativePhone.revealApp(),
     toast: text => NativePhone.toast(text),

@@ -2,7 +2,7 @@ import notifee, { EventType, type Event } from '@notifee/react-native';
 import { COMMAND_IDS } from '../engine/protection/commands';
 import type { Clock, GuardService, ServiceNotice } from '../engine/ports';
 import { contained } from './report';
-import { serviceNotification } from './serviceNotification';
+import { SERVICE_ID, toNotification, WARNING_ID } from './serviceNotification';
 import NativeService from './specs/NativeService';
 
 /** Android counts a window as visible a few frames after it is drawn. */
@@ -11,6 +11,7 @@ const CONFIRM_MS = 5000;
 /** Notifee's stop names no particular start, so it would also end one that followed at once. */
 const REST_MS = 500;
 
+/** Notifee's foreground service, with a sticky one beside it because Android does not restart Notifee's. */
 export function createGuardService(clock: Clock): GuardService {
     /** Set from the start of a run until its stop. */
     let shown: ServiceNotice | null = null;
@@ -20,7 +21,7 @@ export function createGuardService(clock: Clock): GuardService {
     const runners: (() => void)[] = [];
 
     const wait = (ms: number) => new Promise<void>(resolve => clock.delay(ms, resolve));
-    const display = async (notice: ServiceNotice) => notifee.displayNotification(serviceNotification(notice));
+    const display = async (notice: ServiceNotice) => notifee.displayNotification(toNotification(SERVICE_ID, notice));
 
     // Ending any runner takes down whichever service runs by then, so they all last exactly as long as the run.
     notifee.registerForegroundService(async () => {
@@ -34,11 +35,11 @@ export function createGuardService(clock: Clock): GuardService {
         const again = () => display(notice);
         return display(notice)
             .catch(() => wait(RETRY_MS).then(again))
-            .catch(refusal => NativeService.openFoothold().then(again, () => Promise.reject(refusal)));
+            .catch(refusal => NativeService.openInvisibleActivity().then(again, () => Promise.reject(refusal)));
     }
 
     /** A displayed notification means only that the start was asked for. The runner being called is the proof. */
-    async function start(notice: ServiceNotice) {
+    async function startNotifee(notice: ServiceNotice) {
         const rest = stoppedAt + REST_MS - clock.now();
         if (rest > 0) {
             await wait(rest);
@@ -50,7 +51,7 @@ export function createGuardService(clock: Clock): GuardService {
                 await nextRunner();
             }
         } catch (error) {
-            await stop();
+            await stopNotifee();
             throw error;
         }
     }
@@ -65,7 +66,7 @@ export function createGuardService(clock: Clock): GuardService {
         });
     }
 
-    async function run(notice: ServiceNotice) {
+    async function runNotifee(notice: ServiceNotice) {
         // Before the first stop it may be left from before a reload, and Notifee would call no runner for it.
         const mayBeUp = shown !== null || stoppedAt === -Infinity;
         if (mayBeUp && (await NativeService.isRunning())) {
@@ -74,17 +75,30 @@ export function createGuardService(clock: Clock): GuardService {
             return;
         }
         // Notifee does not notice Android stopping its service, and would crash the next start unless reset.
-        await stop();
-        await start(notice);
+        await stopNotifee();
+        await startNotifee(notice);
     }
 
-    async function stop() {
+    async function stopNotifee() {
         if (shown) {
             shown = null;
             runners.splice(0).forEach(end => end());
             await notifee.stopForegroundService();
             stoppedAt = clock.now();
         }
+    }
+
+    async function run(notice: ServiceNotice) {
+        await runNotifee(notice);
+        if (await NativeService.startSticky()) {
+            await display(notice);
+        }
+    }
+
+    /** Nothing else stops the sticky service, so a refusal never ends Android's restarts. */
+    async function stop() {
+        await NativeService.stopSticky();
+        await stopNotifee();
     }
 
     /** The engine never overlaps its own calls, but a swipe can come at any moment. */
@@ -97,12 +111,17 @@ export function createGuardService(clock: Clock): GuardService {
     return {
         run: notice => inTurn(() => run(notice)),
         stop: () => inTurn(stop),
+        async warn(notice) {
+            await (notice
+                ? notifee.displayNotification(toNotification(WARNING_ID, notice))
+                : notifee.cancelDisplayedNotification(WARNING_ID));
+        },
         onAction(handle) {
             async function onEvent({ type, detail }: Event) {
                 const command = COMMAND_IDS.find(known => known === detail.pressAction?.id);
                 if (type === EventType.ACTION_PRESS && command) {
                     await handle(command);
-                } else if (type === EventType.DISMISSED) {
+                } else if (type === EventType.DISMISSED && detail.notification?.id === SERVICE_ID) {
                     // From Android 14 it can be swiped away. That is not Off, and Off must stay within reach.
                     await inTurn(async () => (shown ? run(shown) : undefined));
                 }

@@ -5,6 +5,8 @@ export interface Spec extends TurboModule {
     now(): number;
     schedule(id: number, ms: number): void;
     cancel(id: number): void;
+    setAlarm(inMs: number): void;
+    cancelAlarm(): void;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('SidelongClock');

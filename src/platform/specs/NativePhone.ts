@@ -8,11 +8,14 @@ export interface Spec extends TurboModule {
     readonly onRing: CodegenTypes.EventEmitter<void>;
     status(): CodegenTypes.UnsafeObject;
     drain(): Batch;
-    /** Lets go of the broadcasts that were held open for this batch. */
+    /** Lets go of the broadcasts and launcher shortcuts that were held open for this batch. */
     settle(batchId: number): void;
     openPage(page: string): Promise<void>;
     openNotificationSettings(packageName: string): Promise<void>;
     openApp(): void;
+    closeShade(): void;
+    crashTimes(): number[];
+    setAppDark(dark: boolean): void;
     setAppPrivate(on: boolean): void;
     revealApp(): void;
     toast(text: string): void;

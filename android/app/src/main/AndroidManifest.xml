@@ -59,6 +59,7 @@
             <intent-filter>
                 <action android:name="android.service.quicksettings.action.QS_TILE_PREFERENCES" />
             </intent-filter>
+            <meta-data android:name="android.app.shortcuts" android:resource="@xml/shortcuts" />
         </activity>
 
         <activity
@@ -69,8 +70,17 @@
             android:taskAffinity=""
             android:theme="@style/Theme.Sidelong.Invisible" />
 
+        <!-- Android clears the task that a launcher shortcut starts in, so this must not share the app's. -->
         <activity
-            android:name=".shortcuts.FootholdActivity"
+            android:name=".shortcuts.LauncherShortcutActivity"
+            android:excludeFromRecents="true"
+            android:exported="false"
+            android:noHistory="true"
+            android:taskAffinity=""
+            android:theme="@style/Theme.Sidelong.Invisible" />
+
+        <activity
+            android:name=".shortcuts.InvisibleActivity"
             android:excludeFromRecents="true"
             android:exported="false"
             android:noHistory="true"
@@ -136,6 +146,12 @@
             <property
                 android:name="android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE"
                 android:value="Keeps the privacy overlay that the user turned on over other apps, and reads the accelerometer so that a tilt or a shake covers the screen at once." />
+        </service>
+
+        <service android:name=".service.StickyService" android:exported="false" android:foregroundServiceType="specialUse">
+            <property
+                android:name="android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE"
+                android:value="Brings back the privacy overlay that the user turned on after the system has ended the process." />
         </service>
 
         <!-- Notifee exports this and trusts its extras, so another app could press Off. -->

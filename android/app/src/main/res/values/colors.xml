@@ -9,4 +9,5 @@
     <color name="brand_wash">#DDEAF8</color>
     <color name="on_brand">#FFFFFF</color>
     <color name="launcher_ground">#171A1F</color>
+    <color name="launcher_glyph">#66A3FF</color>
 </resources>
