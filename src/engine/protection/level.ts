@@ -2,7 +2,7 @@ import { RANGES } from '../../storage/documents';
 import type { Resting } from './resting';
 
 /** Lighter stops here, short of nothing. */
-const LIGHTEST = 10;
+export const LIGHTEST = 10;
 const STEP = 8;
 
 /** What the quick controls adjust, in percent, with the values that Lighter and Darker would give. */
