@@ -1,17 +1,26 @@
-import type { NotificationFacts } from '../../src/engine/events';
-import type { NotificationGate } from '../../src/engine/ports';
-import { appFacts } from './apps';
+import type { NotificationEvent, NotificationFacts, NotificationGate } from '../../src/engine/ports';
+import { appFacts, PACKAGES } from './apps';
 import type { Device } from './device';
 import { launch } from './navigation';
 import type { AppProcess } from './process';
 
 const MAX_PER_APP = 50;
 const MAX_UPDATES_A_SECOND = 5;
-const SLOTS = 20;
+
+/** The processes that have turned notification events off. */
+const notWatching = new WeakSet<AppProcess>();
 
 export interface Draft extends Partial<NotificationFacts> {
     title?: string;
     text?: string;
+}
+
+/** Android keeps nothing for a listener that is not bound. */
+function tellListener(device: Device, event: NotificationEvent) {
+    const { process, state } = device;
+    if (process && state.listenerBound && !notWatching.has(process)) {
+        process.post(event);
+    }
 }
 
 /** Returns its key. Posting a key again updates it. */
@@ -23,62 +32,85 @@ export function notify(device: Device, packageName: string, draft: Draft = {}): 
         app: appFacts(packageName),
         category: null,
         groupKey: key,
+        postedAt: device.wall(),
         when: device.wall(),
         summary: false,
         clearable: true,
         alertsOnce: false,
         fullScreen: false,
         callStyle: false,
+        messagingStyle: packageName === PACKAGES.messages,
+        progressBar: false,
         media: false,
         ...given,
     };
     const others = device.state.shade.filter(posted => posted.facts.key !== key);
     if (others.filter(posted => posted.facts.app.packageName === packageName).length < MAX_PER_APP) {
         device.set({ shade: [{ facts, title, text }, ...others] });
+        tellListener(device, { type: 'notification', facts });
+        // A dead app's listener is bound again too late to hear of this one.
         if (!device.process) {
             device.bind('listener');
-        }
-        if (device.state.listenerBound) {
-            device.wake({ type: 'notification', facts });
         }
     }
     return key;
 }
 
-/** Its own app takes it back, which works on any notification. */
-export function withdraw(device: Device, key: string) {
-    device.set({ shade: device.state.shade.filter(({ facts }) => facts.key !== key) });
+function remove(device: Device, goes: (facts: NotificationFacts) => boolean) {
+    const { shade } = device.state;
+    device.set({ shade: shade.filter(({ facts }) => !goes(facts)) });
+    for (const { facts } of shade) {
+        if (facts.groupKey !== facts.key && goes(facts)) {
+            tellListener(device, { type: 'groupShrank', groupKey: facts.groupKey });
+        }
+    }
 }
 
+/** Its own app takes it back, which works on any notification. */
+export const withdraw = (device: Device, key: string) => remove(device, facts => facts.key === key);
+
+const shadeOf = (device: Device) => device.state.shade.map(({ facts }) => facts);
+const groupsWith = (device: Device, test: (facts: NotificationFacts) => boolean) =>
+    new Set(shadeOf(device).flatMap(facts => (test(facts) ? facts.groupKey : [])));
+
 /** What cannot be cleared stays, and a summary takes its children with it. */
-function dismiss(device: Device, key: string) {
-    const { shade } = device.state;
-    const target = shade.find(({ facts }) => facts.key === key)?.facts;
-    if (target) {
-        const goes = (facts: NotificationFacts) =>
-            facts.clearable && (target.summary ? facts.groupKey === target.groupKey : facts === target);
-        device.set({ shade: shade.filter(({ facts }) => !goes(facts)) });
-    }
+function dismiss(device: Device, keys: Set<string>) {
+    const groups = groupsWith(device, facts => facts.summary && keys.has(facts.key));
+    remove(device, facts => facts.clearable && (keys.has(facts.key) || groups.has(facts.groupKey)));
+}
+
+/** As `GateService.cancel`. */
+function cancel(device: Device, keys: Set<string>): string[] {
+    const staying = groupsWith(device, facts => !keys.has(facts.key));
+    const left = shadeOf(device).filter(facts => facts.summary && keys.has(facts.key) && staying.has(facts.groupKey));
+    left.forEach(({ key }) => keys.delete(key));
+    dismiss(device, keys);
+    return left.map(({ key }) => key);
 }
 
 export function gatePort(process: AppProcess): NotificationGate {
     const { device } = process;
     let recentPosts: number[] = [];
+    const askListener = <Answer>(method: string, effect: () => Answer) =>
+        process.request(method, 'gate', () => {
+            if (!device.state.listenerBound) {
+                throw new Error('The notification listener is not connected');
+            }
+            return effect();
+        });
     return {
-        cancel: key =>
-            process.request('gate.cancel', 'gate', () => {
-                if (!device.state.listenerBound) {
-                    throw new Error('The notification listener is not connected');
-                }
-                dismiss(device, key);
-            }),
+        watch: on => process.call('gate.watch', () => (on ? notWatching.delete(process) : notWatching.add(process))),
+        readShade: () => askListener('gate.readShade', () => shadeOf(device)),
+        cancel: notifications =>
+            askListener('gate.cancel', () => cancel(device, new Set(notifications.map(({ key }) => key)))),
+        filledSlots: () =>
+            process.request('gate.filledSlots', 'gate', () => device.state.replacements.map(({ slot }) => slot)),
         post: replacement =>
             process.request('gate.post', 'gate', () => {
                 const { slot } = replacement;
                 const { replacements, granted, droppedPosts } = device.state;
                 const others = replacements.filter(other => other.slot !== slot);
                 const now = device.timeline.now();
-                device.require(Number.isInteger(slot) && slot >= 0 && slot < SLOTS, `gate.post: slot ${slot}`);
                 recentPosts = [...recentPosts.slice(-MAX_UPDATES_A_SECOND), now].filter(at => now - at < 1000);
                 const isUpdate = others.length < replacements.length;
                 if (isUpdate ? recentPosts.length > MAX_UPDATES_A_SECOND : others.length >= MAX_PER_APP) {
@@ -95,21 +127,23 @@ export function gatePort(process: AppProcess): NotificationGate {
 
 /** Other apps posting, and the user's taps in the shade. */
 export function notificationActions(device: Device) {
-    const dismissReplacement = (slot: number) =>
+    const dismissReplacement = (slot: string) =>
         device.set({ replacements: device.state.replacements.filter(other => other.slot !== slot) });
     return {
         notify: (packageName: string, draft?: Draft) => notify(device, packageName, draft),
         withdraw: (key: string) => withdraw(device, key),
-        clearShade: () =>
-            device.set({ shade: device.state.shade.filter(({ facts }) => !facts.clearable), replacements: [] }),
+        clearShade() {
+            device.set({ replacements: [] });
+            remove(device, facts => facts.clearable);
+        },
         tapNotification(key: string) {
             const posted = device.state.shade.find(({ facts }) => facts.key === key);
             if (posted) {
-                dismiss(device, key);
+                dismiss(device, new Set([key]));
                 launch(device, posted.facts.app.packageName);
             }
         },
-        tapReplacement(slot: number) {
+        tapReplacement(slot: string) {
             const replacement = device.state.replacements.find(other => other.slot === slot);
             if (replacement) {
                 dismissReplacement(slot);

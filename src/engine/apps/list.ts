@@ -7,6 +7,8 @@ export interface ListedApp {
     label: string;
     /** Its notifications are never hidden. */
     alwaysAllowed: boolean;
+    /** Has a launcher icon. Not known for an app that is listed only because of an old rule. */
+    launchable?: boolean;
     /** The label as it is sorted and searched. */
     folded: string;
 }
@@ -21,12 +23,12 @@ const fold = (text: string) =>
         .toLowerCase()
         .replace(/[\u0300-\u036f]|[\s\u00ad\u200b-\u200f'’.\-ßæœøđłıς]/g, found => PLAIN[found] ?? '');
 
-const listed = (packageName: string, label: string, alwaysAllowed: boolean): ListedApp => ({
-    packageName,
-    label,
-    alwaysAllowed,
-    folded: fold(label),
-});
+export type KnownApp = Pick<ListedApp, 'packageName' | 'label' | 'launchable'>;
+
+function listed({ packageName, label, launchable }: KnownApp, alwaysAllowed = false): ListedApp {
+    const name = label || packageName;
+    return { packageName, label: name, launchable, alwaysAllowed, folded: fold(name) };
+}
 
 const byName = (a: ListedApp, b: ListedApp) => (a.folded < b.folded ? -1 : a.folded > b.folded ? 1 : 0);
 
@@ -34,28 +36,30 @@ const byName = (a: ListedApp, b: ListedApp) => (a.folded < b.folded ? -1 : a.fol
 export const listApps = (apps: AppFacts[]): ListedApp[] =>
     apps
         .filter(app => app.packageName !== OWN_PACKAGE)
-        .map(app => listed(app.packageName, app.label, isAlwaysAllowed(app)))
+        .map(app => listed(app, isAlwaysAllowed(app)))
         .sort(byName);
 
-function withKnown(apps: ListedApp[], known: [packageName: string, label: string][]): ListedApp[] {
-    const missing = new Map(known);
-    apps.forEach(app => missing.delete(app.packageName));
-    const extra = [...missing].map(([packageName, label]) => listed(packageName, label || packageName, false));
+function withKnown(apps: ListedApp[], known: KnownApp[]): ListedApp[] {
+    const present = new Set(apps.map(app => app.packageName));
+    const extra = known.filter(app => !present.has(app.packageName)).map(app => listed(app));
     return extra.length === 0 ? apps : [...apps, ...extra].sort(byName);
 }
 
-/** Adds the apps that the filter has met but the launcher does not show, so that they can be allowed. */
+/**
+ * Adds the apps that the filter has met but the launcher does not show, so that they can be allowed. One that had an
+ * icon and is no longer listed has been uninstalled.
+ */
 export const withHiddenApps = (apps: ListedApp[], rules: Settings['notificationRules']['rules']) =>
     withKnown(
         apps,
-        Object.entries(rules).map(([packageName, { label }]) => [packageName, label]),
+        Object.entries(rules).flatMap(([packageName, rule]) => (rule.launchable ? [] : { packageName, ...rule })),
     );
 
 /** Adds marked apps that have since been uninstalled, so that their marks can be taken off. */
 export const withMarkedApps = (apps: ListedApp[], rules: Settings['appRules']['rules']) =>
     withKnown(
         apps,
-        Object.keys(rules).map(packageName => [packageName, packageName]),
+        Object.keys(rules).map(packageName => ({ packageName, label: packageName })),
     );
 
 /** Every typed word must be somewhere in the name. */

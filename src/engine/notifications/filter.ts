@@ -1,112 +1,107 @@
-import type { HiddenMode } from '../../storage/documents';
-import { isAlwaysAllowed } from '../apps/packages';
+import type { HiddenMode, HideWhen } from '../../storage/documents';
 import type { Context } from '../context';
 import type { Handlers } from '../events';
-import type { NotificationEvent, NotificationFacts } from './ports';
-import { createReplacements } from './replacements';
-import { filterStatus } from './select';
-import { createTally, ECHO_MS } from './tally';
+import { createAllowList } from './allowList';
+import { createHider } from './hider';
+import { createJobs } from './jobs';
+import { isAllowed } from './judge';
+import type { NotificationEvent } from './ports';
+import { hidingWanted, isHiding } from './select';
+import { createTally } from './tally';
 
-const mustPass = (facts: NotificationFacts) =>
-    isAlwaysAllowed(facts.app) ||
-    facts.category === 'call' ||
-    facts.category === 'alarm' ||
-    facts.callStyle ||
-    facts.fullScreen ||
-    facts.media ||
-    !facts.clearable;
-
-function localDate(wall: number): string {
-    const offsetMs = new Date(wall).getTimezoneOffset() * 60_000;
-    return new Date(wall - offsetMs).toISOString().slice(0, 10);
-}
-
-/** Decides what becomes of each posted notification. */
+/** Hide Notifications: keeps the listener, the shade and the count in step with the settings. */
 export function createFilter(context: Context) {
-    const { get, storage, ports, report } = context;
-    const replacements = createReplacements(context);
-    const judge = createTally();
-    let lastSpared: { groupKey: string; at: number } | null = null;
+    const { get, watch, storage, ports } = context;
+    const jobs = createJobs(context);
+    const tally = createTally(context);
+    const allowList = createAllowList(context);
+    const hider = createHider(context, jobs, removed => {
+        tally.add(removed);
+        allowList.meet(removed.map(facts => facts.app));
+    });
+    let started = false;
 
-    function count(more: number) {
-        const today = localDate(ports.clock.wall());
-        storage.save('notifications', ({ hiddenToday, counterDate }) => ({
-            hiddenToday: (counterDate === today ? hiddenToday : 0) + more,
-            counterDate: today,
-        }));
-    }
-
-    function setAllowed({ packageName, label }: { packageName: string; label: string }, allowed: boolean) {
-        const rule = { label, allowed, updatedAt: new Date(ports.clock.wall()).toISOString() };
-        storage.save('notificationRules', ({ rules }) => ({ rules: { ...rules, [packageName]: rule } }));
-    }
-
-    /** Cancelling a summary takes its children with it, so one that comes with a call or an alarm is spared too. */
-    function spares(facts: NotificationFacts): boolean {
-        const now = ports.clock.now();
-        if (mustPass(facts)) {
-            lastSpared = facts.clearable ? { groupKey: facts.groupKey, at: now } : lastSpared;
-            return true;
-        }
-        return facts.summary && lastSpared?.groupKey === facts.groupKey && now - lastSpared.at < ECHO_MS;
-    }
-
-    async function hide(facts: NotificationFacts) {
-        await ports.gate.cancel(facts.key);
-        const { notifications, notificationRules } = get().settings;
-        if (!facts.app.launchable && !notificationRules.rules[facts.app.packageName]) {
-            setAllowed(facts.app, false);
-        }
-        const verdict = judge(facts, ports.clock.now());
-        if (verdict === 'news') {
-            count(1);
-        }
-        if (verdict !== 'echo' && notifications.hiddenMode === 'generic') {
-            replacements.add(facts.key, facts.app.packageName);
+    /** Stores when hiding began, so that a later process can tell what it missed from what was there before. */
+    function noteStartOfHiding() {
+        const state = get();
+        const { filterEnabled, hidingSince } = state.settings.notifications;
+        if (hidingWanted(state)) {
+            // A clock that has been set back must not leave the start in the future.
+            const since = Math.min(hidingSince ?? Infinity, ports.clock.wall());
+            if (since !== hidingSince) {
+                storage.save('notifications', { hidingSince: since });
+            }
+        } else if (filterEnabled && hidingSince !== null && state.storage.unreadable.length === 0) {
+            storage.save('notifications', { hidingSince: null });
         }
     }
 
-    /** Refuses, and returns false, if the result would be generic mode with no permission to post. */
-    function configure(change: { filterEnabled: boolean } | { hiddenMode: HiddenMode }): boolean {
-        const { settings, phone } = get();
-        const { filterEnabled, hiddenMode } = { ...settings.notifications, ...change };
-        const turnsGenericOn = hiddenMode === 'generic' && (filterEnabled || 'hiddenMode' in change);
-        if (turnsGenericOn && !phone.canPost) {
-            return false;
-        }
-        storage.save('notifications', change);
-        return true;
+    /** Not before the first `refresh`: until the schedule has been worked out, the guard only seems to be off. */
+    function start() {
+        started = true;
+        const listen = () => ports.gate.watch(get().settings.notifications.filterEnabled);
+        watch(({ settings }) => settings.notifications.filterEnabled, listen);
+        watch(hidingWanted, noteStartOfHiding);
+        watch(isHiding, hider.askForSweep);
+        watch(({ phone }) => phone.utcOffsetMs, tally.checkDate);
+        watch(
+            ({ phone }) => phone.listener,
+            (now, before) => now === 'granted' && before === 'connected' && ports.gate.rebind(),
+        );
+        listen();
+        hider.askForSweep();
     }
 
-    context.watch(
-        ({ phone }) => phone.listener,
-        (now, before) => now === 'granted' && before === 'connected' && ports.gate.rebind(),
-    );
+    const cannotReplace = (mode: HiddenMode) => mode === 'generic' && !get().phone.canPost;
 
     return {
+        /** A setter that returns false has refused, because its mode needs the permission to post. */
         actions: {
-            setAllowed,
-            setEnabled: (filterEnabled: boolean) => configure({ filterEnabled }),
-            setHiddenMode: (hiddenMode: HiddenMode) => configure({ hiddenMode }),
+            setAllowed: allowList.setAllowed,
+            setEnabled(on: boolean): boolean {
+                const { filterEnabled, hiddenMode } = get().settings.notifications;
+                const refused = on && cannotReplace(hiddenMode);
+                if (!refused) {
+                    storage.save('notifications', { filterEnabled: on, ...(!filterEnabled && { hidingSince: null }) });
+                }
+                return !refused;
+            },
+            setHiddenMode(hiddenMode: HiddenMode): boolean {
+                const refused = cannotReplace(hiddenMode);
+                if (!refused) {
+                    storage.save('notifications', { hiddenMode });
+                }
+                return !refused;
+            },
+            setHideWhen(hideWhen: HideWhen) {
+                storage.save('notifications', { hideWhen });
+            },
             rebind: () => ports.gate.rebind(),
+            retry: jobs.retry,
         },
         events: {
             notification({ facts }) {
-                const state = get();
-                const allowed = state.settings.notificationRules.rules[facts.app.packageName]?.allowed;
-                if (filterStatus(state) === 'on' && !allowed && !spares(facts)) {
-                    hide(facts).catch(report);
+                hider.onPosted(facts);
+                if (isHiding(get()) && isAllowed(get().settings, facts)) {
+                    allowList.meet([facts.app]);
                 }
             },
+            groupShrank: ({ groupKey }) => hider.onGroupShrank(groupKey),
         } satisfies Handlers<NotificationEvent>,
-        /** Leaves nothing behind, for a reset. */
-        clear: replacements.clear,
+        /** Leaves nothing behind, for a reset, even of work that is under way. */
+        clear() {
+            hider.clear();
+            tally.forget();
+            allowList.forget();
+        },
         /** Called at each chance to catch up: a start, an unlock, a visit, a change of date, a retry. */
         refresh() {
-            const { hiddenToday, counterDate } = get().settings.notifications;
-            if (hiddenToday > 0 && counterDate !== localDate(ports.clock.wall())) {
-                count(0);
+            noteStartOfHiding();
+            if (!started) {
+                start();
             }
+            tally.checkDate();
+            jobs.retry();
             if (get().phone.listener === 'granted') {
                 ports.gate.rebind();
             }

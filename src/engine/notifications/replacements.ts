@@ -1,56 +1,72 @@
 import { REPLACEMENT_TITLE } from '../../constants/notifications';
 import type { Context } from '../context';
-import type { Replacement } from '../ports';
+import type { Jobs } from './jobs';
+import { createPacer } from './pacer';
+import type { NotificationFacts, Replacement } from './ports';
 
-/** Android keeps as few as 25 notifications from one app, and drops posts past five a second. */
-const SLOTS = 20;
-const POST_GAP_MS = 500;
+/** Android keeps as few as 25 notifications from one app, so any further apps share one. */
+const OWN_SLOTS = 19;
+const SHARED_SLOT = '*';
+/** Android drops an update, though never a new notification, once an app has posted five times in a second. */
+const UPDATE_GAP_MS = 500;
+const RATE_WINDOW_MS = 1000;
 
-/** Keeps one "New notification" for each source app, posted no faster than Android accepts. */
-export function createReplacements({ ports, deadlines, report }: Context) {
-    /** By package, least recently used first. */
-    const slots = new Map<string, number>();
-    const queued = new Map<number, Replacement>();
-    const nextTurn = deadlines.alarm();
-    let freeAt = 0;
+/** Sorts the best target for a tap last: the latest message, and a summary only for want of one. */
+const byTarget = (a: NotificationFacts, b: NotificationFacts) =>
+    Number(b.summary) - Number(a.summary) || a.postedAt - b.postedAt;
 
-    function slotFor(packageName: string): number {
-        const [oldest = packageName] = slots.keys();
-        const owner = slots.has(packageName) || slots.size < SLOTS ? packageName : oldest;
-        const slot = slots.get(owner) ?? slots.size;
-        slots.delete(owner);
-        slots.set(packageName, slot);
-        return slot;
+/** Keeps one "New notification" for each source app. */
+export function createReplacements(context: Context, jobs: Jobs) {
+    const { gate } = context.ports;
+    /** Each only points a replacement that already shows at a later message, so it can wait, or even be lost. */
+    const updates = new Map<string, Replacement>();
+    const pacer = createPacer(context, UPDATE_GAP_MS, jobs.define('updateReplacement', updateNext));
+    const clearShade = jobs.define('clearReplacements', () => gate.clearReplacements());
+
+    function askForUpdate() {
+        if (updates.size > 0) {
+            pacer.ask();
+        }
     }
 
-    function postNext() {
-        const [next] = queued.values();
+    async function updateNext() {
+        const [next] = updates.values();
         if (next) {
-            queued.delete(next.slot);
-            freeAt = ports.clock.now() + POST_GAP_MS;
-            ports.gate.post(next).catch(report);
-        }
-        if (queued.size > 0) {
-            nextTurn.set(freeAt, postNext);
+            await gate.post(next);
+            if (updates.get(next.slot) === next) {
+                updates.delete(next.slot);
+            }
+            askForUpdate();
         }
     }
 
     return {
-        add(key: string, packageName: string) {
-            const slot = slotFor(packageName);
-            const idle = queued.size === 0;
-            queued.set(slot, { slot, key, packageName, title: REPLACEMENT_TITLE });
-            if (idle && ports.clock.now() >= freeAt) {
-                postNext();
-            } else if (idle) {
-                nextTurn.set(freeAt, postNext);
+        /** Resolves once each of these has a replacement in the shade, where `filled` are already. */
+        async provide(originals: NotificationFacts[], filled: string[]) {
+            const owners = new Set(filled.filter(slot => slot !== SHARED_SLOT));
+            const missing = new Map<string, Replacement>();
+            for (const { key, summary, app } of [...originals].sort(byTarget)) {
+                const { packageName } = app;
+                if (owners.size < OWN_SLOTS) {
+                    owners.add(packageName);
+                }
+                const slot = owners.has(packageName) ? packageName : SHARED_SLOT;
+                const replacement = { slot, key, packageName, title: REPLACEMENT_TITLE };
+                if (!filled.includes(slot)) {
+                    missing.set(slot, replacement);
+                    updates.delete(slot);
+                    pacer.holdOff(RATE_WINDOW_MS);
+                } else if (!summary) {
+                    updates.set(slot, replacement);
+                }
             }
+            await Promise.all([...missing.values()].map(replacement => gate.post(replacement)));
+            askForUpdate();
         },
         clear() {
-            nextTurn.clear();
-            queued.clear();
-            slots.clear();
-            ports.gate.clearReplacements().catch(report);
+            pacer.cancel();
+            updates.clear();
+            clearShade();
         },
     };
 }

@@ -1,46 +1,50 @@
-import type { NotificationFacts } from '../events';
+import type { Context } from '../context';
+import { localMs } from '../time/clockTime';
+import { createNewsJudge, fingerprint } from './news';
+import type { NotificationFacts } from './ports';
 
-/** Posts of one key, or of one group, this close together are a single piece of news. */
-export const ECHO_MS = 3000;
-const REMEMBERED = 500;
+const DAY_MS = 86_400_000;
+export const STORED_FINGERPRINTS = 64;
 
-/** Sets a key as the newest, and forgets the oldest when there are too many. */
-function remember<Value>(map: Map<string, Value>, key: string, value: Value) {
-    map.delete(key);
-    map.set(key, value);
-    for (const oldest of map.keys()) {
-        if (map.size <= REMEMBERED) {
-            break;
-        }
-        map.delete(oldest);
-    }
-}
+/** Keeps the count of what was hidden today. */
+export function createTally({ get, storage, ports }: Context) {
+    let isNews = createNewsJudge();
 
-/** `more` is not counted, but may be a new message or a better tap target, so it must still leave a trace. */
-export type Verdict = 'news' | 'more' | 'echo';
+    const localDate = (daysAhead = 0) =>
+        new Date(localMs(ports.clock.wall(), get().phone) + daysAhead * DAY_MS).toISOString().slice(0, 10);
 
-/** Tells news from its echoes: one message often arrives as a summary, a child and an update or two. */
-export function createTally() {
-    const posts = new Map<string, { at: number; when: number }>();
-    /** `standsIn`: the summary came first and was counted in place of its child. */
-    const groups = new Map<string, { at: number; standsIn: boolean }>();
+    /** Travelling west brings yesterday back, and that is no new day. */
+    const isCurrent = (date: string | null) => date === localDate() || date === localDate(1);
 
-    return function judge({ key, groupKey, when, summary, alertsOnce }: NotificationFacts, at: number): Verdict {
-        const earlier = posts.get(key);
-        remember(posts, key, { at, when });
-        const quick = earlier !== undefined && at - earlier.at < ECHO_MS;
-        const unchanged = when === earlier?.when;
-        const repeated = quick || unchanged || (earlier !== undefined && alertsOnce);
+    const newDay = () => ({ hiddenToday: 0, counterDate: localDate(), fingerprints: [] as number[] });
 
-        const group = groups.get(groupKey);
-        const withGroup = group !== undefined && at - group.at < ECHO_MS;
-        const news = !repeated && !(withGroup && (summary || group.standsIn));
-        if (news || !summary) {
-            remember(groups, groupKey, { at, standsIn: summary });
-        }
-        if (news) {
-            return 'news';
-        }
-        return (quick && unchanged) || (summary && withGroup) ? 'echo' : 'more';
+    return {
+        add(removed: NotificationFacts[]) {
+            const childrenFirst = [...removed].sort(
+                (a, b) => Number(a.summary) - Number(b.summary) || a.postedAt - b.postedAt,
+            );
+            const judged = childrenFirst.map(facts => ({ print: fingerprint(facts), news: isNews(facts) }));
+            storage.save('notifications', stored => {
+                const day = isCurrent(stored.counterDate) ? stored : newDay();
+                const seen = new Set(day.fingerprints);
+                let { hiddenToday } = day;
+                for (const { print, news } of judged) {
+                    hiddenToday += Number(news && !seen.has(print));
+                    seen.add(print);
+                }
+                const fingerprints = [...seen].slice(-STORED_FINGERPRINTS);
+                const changed = seen.size > day.fingerprints.length;
+                return changed ? { hiddenToday, fingerprints, counterDate: day.counterDate } : {};
+            });
+        },
+        checkDate() {
+            const { hiddenToday, counterDate } = get().settings.notifications;
+            if (hiddenToday > 0 && !isCurrent(counterDate)) {
+                storage.save('notifications', newDay());
+            }
+        },
+        forget() {
+            isNews = createNewsJudge();
+        },
     };
 }

@@ -13,11 +13,22 @@ const BADGES: Record<FilterStatus, BadgeProps> = {
     needsAccess: { text: STATE_NAMES.needsPermission, tone: 'caution' },
     needsPost: { text: STATE_NAMES.needsPermission, tone: 'caution' },
     notConnected: { text: FILTER.badges.notConnected, tone: 'caution' },
-    unreadable: { text: FILTER.badges.unreadable, tone: 'alert' },
+    waiting: { text: FILTER.badges.waiting, tone: 'brand' },
+    retrying: { text: FILTER.badges.retrying, tone: 'caution' },
+    unreadable: { text: FILTER.badges.notHiding, tone: 'alert' },
+    damaged: { text: FILTER.badges.notHiding, tone: 'alert' },
 };
 
 export function FilterRow() {
     const { navigate } = useStack();
-    const badge = BADGES[useEngineState(filterStatus)];
-    return <LinkRow icon={BellOff} title={FILTER.title} badge={badge} onPress={() => navigate('Notifications')} />;
+    const status = useEngineState(filterStatus);
+    return (
+        <LinkRow
+            icon={BellOff}
+            title={FILTER.title}
+            badge={BADGES[status]}
+            detail={status === 'waiting' ? FILTER.waitingForGuard : undefined}
+            onPress={() => navigate('Notifications')}
+        />
+    );
 }

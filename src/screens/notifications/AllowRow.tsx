@@ -8,7 +8,7 @@ import { Icon } from '../../components/Icon';
 import { ExternalLink, Lock } from '../../components/icons';
 import { Row, SwitchRow } from '../../components/Row';
 import { FILTER } from '../../constants/notifications';
-import { filterStatus } from '../../engine/notifications/select';
+import { isHiding } from '../../engine/notifications/select';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
 import { TARGET } from '../../theme';
 
@@ -16,8 +16,9 @@ export const AllowRow = memo(({ app }: AppRowProps) => {
     const { filter, permissions } = useEngine();
     const { allowed, otherwise } = useEngineState(state => ({
         allowed: state.settings.notificationRules.rules[app.packageName]?.allowed ?? false,
-        otherwise: filterStatus(state) === 'on' ? FILTER.hidden : FILTER.notAllowed,
+        otherwise: isHiding(state) ? FILTER.hidden : FILTER.notAllowed,
     }));
+    const choice = allowed ? FILTER.allowed : otherwise;
     const row = { title: app.label, picture: <AppIcon app={app} /> };
     return (
         <View style={styles.row}>
@@ -32,7 +33,7 @@ export const AllowRow = memo(({ app }: AppRowProps) => {
                     <SwitchRow
                         {...row}
                         label={FILTER.allow(app.label)}
-                        detail={allowed ? FILTER.allowed : otherwise}
+                        detail={app.launchable === undefined ? FILTER.notFound : choice}
                         on={allowed}
                         onChange={on => filter.setAllowed(app, on)}
                     />
