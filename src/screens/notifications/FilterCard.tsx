@@ -6,6 +6,7 @@ import { Notice } from '../../components/Notice';
 import { PermissionNotice } from '../../components/PermissionNotice';
 import { SwitchRow } from '../../components/Row';
 import { Segmented } from '../../components/Segmented';
+import { Text } from '../../components/Text';
 import { COMMON } from '../../constants/common';
 import { FILTER } from '../../constants/notifications';
 import { filterStatus } from '../../engine/notifications/select';
