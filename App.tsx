@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { type BackButton, type Host, HostContext } from './src/context/host';
 import { MotionProvider } from './src/context/motion';
+import { SecondTapBlocker } from './src/context/secondTap';
 import { appIsDark } from './src/engine/inputs/phoneStatus';
 import type { State } from './src/engine/state';
 import { useEngineState } from './src/hooks/useEngine';
@@ -23,7 +24,9 @@ function Screens({ StatusBar }: ScreensProps) {
             <SchemeContext value={scheme}>
                 <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
                 <MotionProvider>
-                    <Gate />
+                    <SecondTapBlocker>
+                        <Gate />
+                    </SecondTapBlocker>
                 </MotionProvider>
             </SchemeContext>
         )

@@ -21,7 +21,9 @@ export function SwitchTrack({ on, disabled, size = 'regular' }: SwitchTrackProps
         transitionDuration: useReducedMotion() ? 0 : 140,
     } as const;
     return (
-        <View style={[styles.track, { width, padding }, on && styles.trackOn, disabled && styles.disabled]}>
+        <View
+            needsOffscreenAlphaCompositing
+            style={[styles.track, { width, padding }, on && styles.trackOn, disabled && styles.disabled]}>
             <Animated.View style={[styles.thumb, { width: thumb, height: thumb }, on && styles.thumbOn, slide]} />
         </View>
     );

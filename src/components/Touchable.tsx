@@ -1,4 +1,6 @@
+import { useContext } from 'react';
 import { Pressable, type PressableProps, type Role, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { ScreenErrorContext } from '../context/screenError';
 import { useShown } from '../context/shown';
 import { useEngine } from '../hooks/useEngine';
 import { TARGET } from '../theme';
@@ -14,11 +16,16 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 export function Touchable({ label, style, onPress, ...rest }: TouchableProps) {
     const engine = useEngine();
     const shown = useShown();
+    const fail = useContext(ScreenErrorContext);
     function press() {
         if (rest.role === 'switch' || rest.role === 'radio') {
             engine.haptic();
         }
-        onPress();
+        try {
+            onPress();
+        } catch (error) {
+            fail(error);
+        }
     }
     return (
         <Pressable
@@ -27,6 +34,8 @@ export function Touchable({ label, style, onPress, ...rest }: TouchableProps) {
             // Keeps a keyboard out of the screen behind a dialog.
             tabIndex={shown ? undefined : -1}
             onPress={press}
+            // Android would fade each child by itself, so that the ground showed through the label.
+            needsOffscreenAlphaCompositing
             style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
         />
     );

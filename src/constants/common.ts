@@ -14,6 +14,11 @@ export const COMMON = {
     retry: 'Try again',
 };
 
+export const SCREEN_ERROR = {
+    title: 'This screen ran into a problem',
+    body: 'Your settings are kept, and any cover that was on is still running.',
+};
+
 export const STORAGE = {
     saveFailed: 'Your latest changes are in use, but could not be saved.',
     unreadable: 'Some settings could not be read. Defaults stand in, and nothing is overwritten.',

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, type PropsWithChildren, useContext } from 'react';
+import { useBlockSecondTap } from './secondTap';
 
 const ShownContext = createContext(true);
 
@@ -7,7 +8,9 @@ const ShownContext = createContext(true);
 export const useShown = () => useContext(ShownContext);
 
 function ShownWhileFocused({ children }: PropsWithChildren) {
-    return <ShownContext value={useIsFocused()}>{children}</ShownContext>;
+    const focused = useIsFocused();
+    useBlockSecondTap(focused);
+    return <ShownContext value={focused}>{children}</ShownContext>;
 }
 
 /** A navigator's `screenLayout`. */
