@@ -9,11 +9,13 @@ import { Touchable } from './Touchable';
 
 interface ChoiceDialogProps<Option extends string> extends ChoiceProps<Option>, PropsWithChildren {
     details: Partial<Record<Option, string>>;
+    /** The caller closes it, because a choice can be refused. */
+    staysOpen?: boolean;
 }
 
 /** Picks one option, and closes. */
 export function ChoiceDialog<Option extends string>(props: ChoiceDialogProps<Option>) {
-    const { label, options, names, details, value, onChange, children } = props;
+    const { label, options, names, details, value, staysOpen, onChange, children } = props;
     const styles = useStyles();
     const navigation = useNavigation();
     return (
@@ -28,7 +30,9 @@ export function ChoiceDialog<Option extends string>(props: ChoiceDialogProps<Opt
                         accessibilityHint={details[option]}
                         aria-checked={option === value}
                         onPress={() => {
-                            navigation.goBack();
+                            if (!staysOpen) {
+                                navigation.goBack();
+                            }
                             onChange(option);
                         }}>
                         <Row title={names[option]} detail={details[option]}>

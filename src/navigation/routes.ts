@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Tab } from '../storage/documents';
+import type { LockMethod, Tab } from '../storage/documents';
 
 export type TabRoutes = Record<Tab, undefined>;
 
@@ -12,8 +12,9 @@ export type Routes = {
     Cover: undefined;
     FullCover: undefined;
     PrivateApps: undefined;
+    AppCover: { packageName: string; label: string };
     SideCheck: undefined;
-    Pin: { purpose: 'set' | 'backup' | 'change' | 'remove' };
+    Pin: { purpose: 'set' | 'remove' | 'reset' } | { purpose: 'method'; method: LockMethod };
     Shortcuts: undefined;
     About: undefined;
     Licences: undefined;
