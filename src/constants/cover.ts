@@ -1,27 +1,46 @@
-import { counted } from './common';
+import type { CoverShape } from '../storage/documents';
+import { counted, percent } from './common';
 
 export const COVER = {
     title: 'Cover',
     subtitle: 'What is covered, and where',
     shape: 'Shape',
     shapes: { whole: 'Whole screen', window: 'Reading window', blackout: 'Reading window' },
-    shapeDetails: {
-        whole: 'Your dim and pattern lie evenly over the screen.',
-        window: 'One band shows your dim and pattern, and the rest is heavily covered. A handle moves the band over any app.',
+    wholeDetail: 'The guard lies evenly over the screen.',
+    windowDetail:
+        'You read in one band, and the rest is heavily covered. Its handle moves it, and opens it for typing.',
+    surround: {
+        label: 'Around the window',
+        names: { window: 'Textured', blackout: 'Black' },
+        details: {
+            window: 'Touches pass, but it is less dark',
+            blackout: 'Darker, but touches work only in the band',
+        },
     },
     height: 'Window height',
     heightValue: (dp: number) => `${dp}\u00a0dp`,
     dragHint: 'Drag to resize',
-    edge: 'Handle',
+    tallerUpright: (height: string) => `This is all that fits sideways. Upright, the window is ${height}.`,
+    edgeTab: { title: 'Edge tab', detail: 'Opens the quick controls while the whole screen is covered' },
+    handle: 'Handle',
+    tab: 'Tab',
     edges: { left: 'Left edge', right: 'Right edge' },
     summary: (shape: string, apps: number) => (apps > 0 ? `${shape} · ${counted(apps, 'private app')}` : shape),
 };
 
+const FULL_COVER_GIVES = 'Darker, and over the shade and password screens';
+
 export const FULL_COVER = {
     title: 'Full cover',
     subtitle: 'An optional accessibility service',
-    detail: 'Darker, and over the shade and password screens',
-    failed: 'Android would not draw it, so the ordinary cover is in use',
+    details: {
+        off: FULL_COVER_GIVES,
+        running: FULL_COVER_GIVES,
+        starting: 'Waiting for Android to start it',
+        dead: 'Switched on, but not running',
+        refused: 'Android would not draw it, so the ordinary cover is in use',
+    },
+    openPage: 'Open Accessibility',
     does: {
         title: 'What it does',
         detail:
@@ -57,10 +76,28 @@ export const PRIVATE_APPS = {
         const parts = [always > 0 && `${always} always guarded`, never > 0 && `${never} never guarded`];
         return parts.filter(Boolean).join(' · ') || 'Guard chosen apps as they open';
     },
-    needsFullCover: 'Needs Full cover',
+    waiting: (rules: number) => `${counted(rules, 'rule')} ${rules === 1 ? 'needs' : 'need'} Full cover`,
+    needsFullCover: 'Rules for apps need Full cover',
     exposed: 'Your private apps are not guarded',
     why: 'Sidelong can tell which app is in front only while Full cover is on.',
     turnOn: 'Set up Full cover',
+    splitScreen: {
+        title: 'Split screen',
+        detail: 'Android names only the app used last. A private app beside it stays covered only while it goes on drawing.',
+    },
+    recents: (seconds: number) => ({
+        title: 'Recents',
+        detail: `The cover stays for ${seconds}\u00a0s when you go Home or to Recents. After that, the app’s card can show.`,
+    }),
     clear: 'Clear all rules',
     clearing: { title: 'Clear all rules?', body: 'Every app will follow the Screen Guard switch.', confirm: 'Clear' },
+};
+
+export const APP_COVER = {
+    subtitle: 'How this app is covered',
+    label: (app: string) => `Cover for ${app}`,
+    sources: { usual: 'Usual cover', own: 'Its own cover' },
+    ownDetail: 'A shape and intensity for this app',
+    summary: (shape: CoverShape, dim: number) => `${COVER.shapes[shape]} · ${dim > 0 ? percent(dim) : 'pattern alone'}`,
+    quickControls: 'In this app, the quick controls adjust this cover.',
 };

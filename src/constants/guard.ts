@@ -1,4 +1,4 @@
-import type { PatternId, Tint } from '../storage/documents';
+import type { Layer, PatternId, Tint } from '../storage/documents';
 import { percent } from './common';
 
 export const PREVIEW = {
@@ -18,12 +18,25 @@ export const PREVIEW = {
         'All clear. I will tell you tonight',
         'That is a huge relief',
         'Table for two at eight?',
+        'Booked, under my name',
     ],
 };
 
-export const MISSING_LAYER = {
-    dim: { title: 'The guard has no dim', body: 'Its mode is Pattern alone.', action: 'Add the dim' },
-    pattern: { title: 'The guard has no pattern', body: 'Its mode is Dim alone.', action: 'Add the pattern' },
+const layerNotices = (layer: Layer, otherMode: string) => ({
+    missing: { title: `The guard has no ${layer}`, body: `Its mode is ${otherMode} alone.` },
+    leftOut: { title: `The guard has no ${layer}`, body: `Your shortcut turned on ${otherMode} alone.` },
+    added: { title: `Your shortcut added the ${layer}`, body: 'Tap the tile or the widget again to take it away.' },
+    action: `Add the ${layer}`,
+});
+
+export const LAYER_NOTICES = {
+    dim: layerNotices('dim', 'Pattern'),
+    pattern: layerNotices('pattern', 'Dim'),
+    cleanBand: {
+        title: 'The reading window has no pattern',
+        body: 'Its band is kept clean, with the dim alone.',
+        action: 'Cover the whole screen',
+    },
 };
 
 export const DIM = {
@@ -52,6 +65,7 @@ export const PATTERNS = {
     density: 'Density',
     opacity: 'Opacity',
     limit: (cap: number) => `Dim and pattern together stop at ${percent(cap)}. Lower the dim to go past the mark.`,
+    floor: (marks: number) => `With your shortcut’s layer on, the marks stay at ${percent(marks)} or darker.`,
 };
 
 export const SIDE_CHECK = {
@@ -62,6 +76,7 @@ export const SIDE_CHECK = {
         'Turn it to the angle a neighbour would see.',
         'Raise the intensity until the code is hard to read there, but you can still read it up close.',
     ],
+    split: { title: 'Leave split screen first', body: 'Here the reading window stays up, and may hide the code.' },
     another: 'New code',
     caveat: 'Light, brightness and eyesight all change the result. Sidelong does not change your screen’s viewing angle.',
     sentences: [

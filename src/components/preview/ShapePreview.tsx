@@ -15,7 +15,7 @@ export function ShapePreview({ shape }: ShapePreviewProps) {
     return (
         <Stage aria-hidden style={{ height: chatHeight(LINES) }}>
             <SampleChat lines={LINES} />
-            <Effect profile={state => ({ ...guardProfile(state), shape })} />
+            <Effect profile={state => guardProfile(state, shape)} />
         </Stage>
     );
 }

@@ -1,49 +1,57 @@
 import { Block, Card, Hint } from '../../components/Card';
-import { AppWindow, Layers } from '../../components/icons';
+import { PanelRight } from '../../components/icons';
 import { Page } from '../../components/Page';
 import { PermissionNotice } from '../../components/PermissionNotice';
 import { Preview } from '../../components/preview/Preview';
-import { LinkRow, SwitchRow } from '../../components/Row';
+import { SwitchRow } from '../../components/Row';
 import { Segmented } from '../../components/Segmented';
-import { COVER, FULL_COVER, PRIVATE_APPS } from '../../constants/cover';
-import { countApps, hasAppRules } from '../../engine/inputs/appRules';
+import { COVER } from '../../constants/cover';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
 import type { ScreenProps } from '../../navigation/routes';
-import { EDGES } from '../../storage/documents';
+import { type CoverShape, EDGES } from '../../storage/documents';
 import { BandPreview } from './BandPreview';
+import { FullCoverCard } from './FullCoverCard';
 import { FullCoverNotice } from './FullCoverNotice';
+import { ShapeChoice, SurroundChoice } from './ShapeChoice';
 
 export function CoverScreen({ navigation }: ScreenProps<'Cover'>) {
-    const { cover, settings } = useEngine();
-    const now = useEngineState(state => ({
-        shape: state.settings.cover.shape === 'whole' ? ('whole' as const) : ('window' as const),
-        handleEdge: state.settings.cover.handleEdge,
-        fullCover: state.phone.fullCover,
-        failed: state.outcome.failed.includes('fullCoverWindow'),
-        exposed: hasAppRules(state) && !state.phone.fullCover,
-        apps: PRIVATE_APPS.summary(countApps(state, 'always'), countApps(state, 'never')),
+    const { settings } = useEngine();
+    const now = useEngineState(({ settings: { cover } }) => ({
+        shape: cover.shape,
+        handleEdge: cover.handleEdge,
+        edgeTab: cover.edgeTab,
     }));
+    const windowed = now.shape !== 'whole';
+    const setShape = (shape: CoverShape) =>
+        settings.save('cover', shape === 'whole' ? { shape } : { shape, windowShape: shape });
     return (
-        <Page title={COVER.title} subtitle={COVER.subtitle} onBack={navigation.goBack}>
-            <PermissionNotice permission="overlay" />
-            {now.exposed && <FullCoverNotice />}
+        <Page
+            title={COVER.title}
+            subtitle={COVER.subtitle}
+            onBack={navigation.goBack}
+            lead={
+                <>
+                    <PermissionNotice permission="overlay" />
+                    <ShapeChoice value={now.shape} onChange={setShape} />
+                    {windowed ? <BandPreview /> : <Preview lines={4} />}
+                    <Hint>{windowed ? COVER.windowDetail : COVER.wholeDetail}</Hint>
+                </>
+            }>
+            <SurroundChoice value={now.shape} onChange={setShape} />
+            <FullCoverNotice />
+            <FullCoverCard />
             <Card>
-                <Block>
-                    <Segmented
-                        label={COVER.shape}
-                        options={['whole', 'window'] as const}
-                        names={COVER.shapes}
-                        value={now.shape}
-                        onChange={shape => settings.save('cover', { shape })}
-                    />
-                    {now.shape === 'window' ? <BandPreview /> : <Preview lines={4} />}
-                    <Hint>{COVER.shapeDetails[now.shape]}</Hint>
-                </Block>
-                {now.shape === 'window' && (
+                <SwitchRow
+                    icon={PanelRight}
+                    {...COVER.edgeTab}
+                    on={now.edgeTab}
+                    onChange={edgeTab => settings.save('cover', { edgeTab })}
+                />
+                {(windowed || now.edgeTab) && (
                     <Block>
                         <Segmented
                             titled
-                            label={COVER.edge}
+                            label={windowed ? COVER.handle : COVER.tab}
                             options={EDGES}
                             names={COVER.edges}
                             value={now.handleEdge}
@@ -51,22 +59,6 @@ export function CoverScreen({ navigation }: ScreenProps<'Cover'>) {
                         />
                     </Block>
                 )}
-            </Card>
-            <Card>
-                <SwitchRow
-                    icon={Layers}
-                    title={FULL_COVER.title}
-                    detail={now.failed ? FULL_COVER.failed : FULL_COVER.detail}
-                    detailInk={now.failed ? 'caution' : 'quiet'}
-                    on={now.fullCover}
-                    onChange={on => (on ? navigation.navigate('FullCover') : cover.switchOffFullCover())}
-                />
-                <LinkRow
-                    icon={AppWindow}
-                    title={PRIVATE_APPS.title}
-                    detail={now.apps}
-                    onPress={() => navigation.navigate('PrivateApps')}
-                />
             </Card>
         </Page>
     );

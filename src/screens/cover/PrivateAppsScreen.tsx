@@ -2,16 +2,19 @@ import { memo } from 'react';
 import { AppIcon } from '../../components/apps/AppIcon';
 import { AppList, type AppRowProps } from '../../components/apps/AppList';
 import { IconButton } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { Heading } from '../../components/Heading';
-import { Trash2 } from '../../components/icons';
+import { Clock, Columns2, Trash2 } from '../../components/icons';
 import { PermissionNotice } from '../../components/PermissionNotice';
-import { LinkRow } from '../../components/Row';
+import { LinkRow, Row } from '../../components/Row';
 import { PRIVATE_APPS } from '../../constants/cover';
 import { withMarkedApps } from '../../engine/apps/list';
+import { RECENTS_MS } from '../../engine/inputs/frontApp';
 import { useEngineState } from '../../hooks/useEngine';
 import { useInstalledApps } from '../../hooks/useInstalledApps';
 import { useStack } from '../../hooks/useStack';
 import type { ScreenProps } from '../../navigation/routes';
+import { AppCoverLink } from './AppCoverLink';
 import { FullCoverNotice } from './FullCoverNotice';
 
 const TONES = { always: 'good', never: 'caution' } as const;
@@ -21,18 +24,20 @@ const RuleRow = memo(({ app }: AppRowProps) => {
     const { packageName, label } = app;
     const rule = useEngineState(state => state.settings.appRules.rules[packageName]);
     return (
-        <LinkRow
-            picture={<AppIcon app={app} />}
-            title={label}
-            badge={rule && { text: PRIVATE_APPS.rules[rule], tone: TONES[rule] }}
-            onPress={() => navigate('AppRule', { packageName, label })}
-        />
+        <>
+            <LinkRow
+                picture={<AppIcon app={app} />}
+                title={label}
+                badge={rule && { text: PRIVATE_APPS.rules[rule], tone: TONES[rule] }}
+                onPress={() => navigate('AppRule', { packageName, label })}
+            />
+            {rule === 'always' && <AppCoverLink app={app} />}
+        </>
     );
 });
 
 export function PrivateAppsScreen({ navigation }: ScreenProps<'PrivateApps'>) {
     const rules = useEngineState(state => state.settings.appRules.rules);
-    const fullCover = useEngineState(state => state.phone.fullCover);
     return (
         <AppList installed={useInstalledApps(withMarkedApps, rules)} caption={PRIVATE_APPS.caption} AppRow={RuleRow}>
             <Heading title={PRIVATE_APPS.title} subtitle={PRIVATE_APPS.subtitle} onBack={navigation.goBack}>
@@ -45,7 +50,11 @@ export function PrivateAppsScreen({ navigation }: ScreenProps<'PrivateApps'>) {
                 )}
             </Heading>
             <PermissionNotice permission="overlay" />
-            {!fullCover && <FullCoverNotice />}
+            <FullCoverNotice invite />
+            <Card>
+                <Row icon={Columns2} {...PRIVATE_APPS.splitScreen} />
+                <Row icon={Clock} {...PRIVATE_APPS.recents(RECENTS_MS / 1000)} />
+            </Card>
         </AppList>
     );
 }

@@ -1,4 +1,5 @@
 import { Block, Card } from '../../components/Card';
+import { MissingLayerNotice } from '../../components/MissingLayerNotice';
 import { Page } from '../../components/Page';
 import { PermissionNotice } from '../../components/PermissionNotice';
 import { Preview } from '../../components/preview/Preview';
@@ -18,6 +19,7 @@ export function DimScreen() {
     const withGuard = useEngineState(state => hasDim(state.settings.guard.mode));
     return (
         <Page title={DIM.title} subtitle={DIM.subtitle} lead={<Preview lines={4} />}>
+            <MissingLayerNotice layer="dim" />
             <Card>
                 <Block>
                     <Intensity />

@@ -57,11 +57,8 @@ function surroundOf({ shape }: Profile, canvas: Canvas): Surround {
 
 /** What a profile paints: over the whole screen, or in the band and around it. */
 export function profileFills(profile: Profile, canvas: Canvas): { fill: Fill; surround: Surround | null } {
-    if (profile.shape === 'whole') {
-        return { fill: layersFill(profile, canvas), surround: null };
-    }
     return {
-        fill: layersFill(profile.dim > 0 ? { ...profile, pattern: null } : profile, canvas),
-        surround: surroundOf(profile, canvas),
+        fill: layersFill(profile, canvas),
+        surround: profile.shape === 'whole' ? null : surroundOf(profile, canvas),
     };
 }
