@@ -27,6 +27,27 @@ test('calls, alarms, the system and ongoing notifications get through', async ({
     await expect(notices(sim)).toHaveText([/Incoming call/, /Backing up/, /Battery low/, /Alarm/]);
 });
 
+test('an alarm stays although its summary came first', async ({ sim }) => {
+    await sim.start(filtering);
+    await sim.act('Alerts', 'Alarm in a group');
+    await sim.openShade();
+    await expect(notices(sim)).toHaveText([/Leave for the station/, /1 ringing/]);
+});
+
+test('each app keeps one stand-in through a kill, and each message of a quiet chat counts', async ({ sim }) => {
+    await sim.start(filtering);
+    await sim.act('Alerts', 'Bank code');
+    await sim.act('Alerts', 'Quiet chat');
+    await sim.act('System', 'Kill Sidelong');
+    await sim.act('Alerts', 'Quiet chat');
+    await sim.openShade();
+    await expect(notices(sim)).toHaveText([GENERIC, GENERIC]);
+    await notices(sim).last().click();
+    await expect(sim.window('Bank')).toBeVisible();
+    await sim.open('Sidelong');
+    await expect(appText(sim, /^3 hidden today/)).toBeVisible();
+});
+
 test('a group, repeated updates and a burst are counted once each, within Android’s limits', async ({ sim }) => {
     await sim.start(filtering);
     for (const kind of ['Group of two', 'Self-updating', 'Self-updating', 'Burst of 30']) {
@@ -54,13 +75,18 @@ test('an app with no launcher icon can be allowed once it has been hidden', asyn
     await expect(notices(sim)).toHaveText([GENERIC, /Manager/]);
 });
 
-test('a listener that Android has not bound shows as such, until it reconnects', async ({ sim }) => {
+test('a listener that Android has not bound shows as such, and hides what it missed on reconnecting', async ({
+    sim,
+}) => {
     await sim.start({ ...filtering, listenerStuck: true });
     await expect(appText(sim, 'Not connected yet')).toBeVisible();
+    await sim.act('Alerts', 'Message');
     await sim.toggle('Faults', 'The listener will not bind again', false);
     await appButton(sim, 'Reconnect').click();
     await expect(sim.reading('Listener')).toHaveText('Connected');
     await expect(appText(sim, 'Not connected yet')).toBeHidden();
+    await sim.openShade();
+    await expect(notices(sim)).toHaveText([GENERIC]);
 });
 
 test('a restricted setting is explained, lifted in App info and then granted', async ({ sim }) => {

@@ -1,14 +1,6 @@
 import { appFacts, PACKAGES } from '../../dev/phone';
-import { listApps, searchApps, withHiddenApps, withMarkedApps } from '../../src/engine/apps/list';
-import { filterStatus } from '../../src/engine/notifications/select';
+import { ACCESS, count, filtering, ON, post, shade, status } from './filtering';
 import { coldPhone, openPhone } from './phones';
-
-const ACCESS = { granted: ['post', 'listener'] };
-const ON = { notifications: { filterEnabled: true } };
-
-const filtering = (settings = {}, options = {}) => openPhone({ ...ON, ...settings }, { ...ACCESS, ...options });
-const count = phone => phone.engineState().settings.notifications.hiddenToday;
-const shade = phone => phone.state.shade.map(({ facts }) => facts.app.packageName);
 
 test('hides all but allowed apps, with the app closed', async () => {
     const phone = coldPhone({ ...ON, notificationRules: { rules: { [PACKAGES.mail]: { allowed: true } } } }, ACCESS);
@@ -73,93 +65,45 @@ describe('always allowed', () => {
     });
 });
 
-describe('counting', () => {
-    const SUMMARY = { key: 'summary', groupKey: 'inbox', summary: true };
-    const child = key => ({ key, groupKey: 'inbox' });
-
-    test.each([
-        ['a summary, then its child', [SUMMARY, child('a')], 1],
-        ['a child, then its summary', [child('a'), SUMMARY], 1],
-        ['a summary alone', [SUMMARY], 1],
-        ['two messages, each with the summary', [SUMMARY, child('a'), SUMMARY, child('b')], 2],
-    ])('%s', async (_, posts, expected) => {
-        const phone = await filtering();
-        await phone.act(() => posts.forEach(facts => phone.notify(PACKAGES.mail, facts)));
-        expect([shade(phone), count(phone)]).toEqual([[], expected]);
-    });
-
-    test.each([
-        ['every second', 1000, {}],
-        ['every minute with the same time', 60_000, { when: 5 }],
-        ['every minute, asking to alert once', 60_000, { alertsOnce: true }],
-    ])('user report: NotiFilter: a notification that updates itself %s counts once', async (_, gap, facts) => {
-        const phone = await filtering();
-        for (let i = 0; i < 100; i++) {
-            phone.notify(PACKAGES.cafe, { key: 'order', ...facts });
-            await phone.advance(gap);
-        }
-        expect([shade(phone), phone.state.replacements.length, count(phone)]).toEqual([[], 1, 1]);
-    });
-
-    test('a later message in the same conversation counts again', async () => {
-        const phone = await filtering();
-        phone.notify(PACKAGES.messages, { key: 'chat' });
-        await phone.advance(20_000);
-        await phone.act(() => phone.notify(PACKAGES.messages, { key: 'chat' }));
-        expect(count(phone)).toBe(2);
-    });
-
-    test('starts again at local midnight', async () => {
-        const phone = await filtering();
-        await phone.act(() => phone.notify(PACKAGES.messages));
-        await phone.act(() => phone.shiftClock(12 * 3_600_000 - 1));
-        expect(count(phone)).toBe(1);
-        await phone.act(() => phone.shiftClock(1));
-        expect(count(phone)).toBe(0);
-    });
-
-    test('a notification that could not be cancelled is neither counted nor replaced', async () => {
-        const phone = await filtering({}, { faults: { gate: { fail: true } } });
-        await phone.act(() => phone.notify(PACKAGES.messages));
-        expect([count(phone), phone.calls['gate.post'], phone.state.errors.length]).toEqual([0, undefined, 1]);
-    });
-});
-
-test("a burst stays under Android's limits, and the latest is never lost", async () => {
-    const phone = await filtering();
-    let key;
-    for (let i = 0; i < 600; i++) {
-        key = phone.notify(`com.example.extra${i % 60}`);
-        await phone.advance(10);
-    }
-    await phone.advance(15_000);
-    expect([count(phone), phone.state.droppedPosts, phone.pendingTimers]).toEqual([600, 0, 0]);
-    expect(phone.state.replacements).toHaveLength(20);
-    expect(phone.state.replacements.map(each => each.key)).toContain(key);
-});
-
 describe('hides nothing, and says why', () => {
     test('while the allow list cannot be read', async () => {
         const phone = await filtering({ notificationRules: { version: 2 } });
         await phone.act(() => phone.notify(PACKAGES.messages));
-        expect([filterStatus(phone.engineState()), shade(phone)]).toEqual(['unreadable', [PACKAGES.messages]]);
+        expect([status(phone), shade(phone)]).toEqual(['unreadable', [PACKAGES.messages]]);
+    });
+
+    test('while the allow list is damaged, which it leaves as it is, until the user has set it again', async () => {
+        const notificationRules = '{"version":1,"rules":{"com.example.mail":{"allo';
+        const stored = { notifications: JSON.stringify(ON.notifications), notificationRules };
+        const phone = await filtering({}, { stored });
+        await post(phone, PACKAGES.mail);
+        await post(phone, PACKAGES.workChat);
+        await phone.restart();
+        expect([status(phone), shade(phone)]).toEqual(['damaged', [PACKAGES.workChat, PACKAGES.mail]]);
+        expect(phone.state.stored.notificationRules).toBe(notificationRules);
+
+        await phone.act(() => phone.app.filter.setAllowed(appFacts(PACKAGES.mail), true));
+        expect([status(phone), shade(phone).length]).toEqual(['damaged', 2]);
+        await phone.act(phone.app.settings.acceptDamage);
+        expect([status(phone), shade(phone)]).toEqual(['on', [PACKAGES.mail]]);
     });
 
     test('while it could not post the stand-in', async () => {
         const phone = await filtering();
         await phone.act(() => [phone.revoke('post'), phone.notify(PACKAGES.messages)]);
-        expect([filterStatus(phone.engineState()), shade(phone)]).toEqual(['needsPost', [PACKAGES.messages]]);
+        expect([status(phone), shade(phone)]).toEqual(['needsPost', [PACKAGES.messages]]);
         expect(phone.app.filter.setEnabled(false)).toBe(true);
     });
 
     test('while access is revoked or not connected, and asks to be bound again', async () => {
         const phone = await filtering();
+        phone.resetCalls();
         await phone.act(() => [phone.configure({ listenerStuck: true }), phone.unbindListener()]);
-        expect([filterStatus(phone.engineState()), phone.calls['gate.rebind']]).toEqual(['notConnected', 2]);
+        expect([status(phone), phone.calls['gate.rebind']]).toEqual(['notConnected', 1]);
         await phone.act(() => [phone.configure({ listenerStuck: false }), phone.app.filter.rebind()]);
-        expect(filterStatus(phone.engineState())).toBe('on');
+        expect(status(phone)).toBe('on');
         await phone.act(() => phone.revoke('listener'));
-        expect(filterStatus(phone.engineState())).toBe('needsAccess');
+        expect(status(phone)).toBe('needsAccess');
     });
 });
 
@@ -170,43 +114,24 @@ test('generic mode cannot be turned on without the permission to post', async ()
     expect(filter.setHiddenMode('generic')).toBe(false);
 });
 
-describe('the app list', () => {
-    test('user report: Farhan: a hidden app with no launcher icon is listed and can be allowed', async () => {
-        const phone = await filtering();
-        await phone.act(() => [phone.notify(PACKAGES.workChat), phone.notify(PACKAGES.bank)]);
-        await phone.restart();
-        const { rules } = phone.engineState().settings.notificationRules;
-        expect(Object.keys(rules)).toEqual([PACKAGES.workChat]);
-        const [app] = searchApps(withHiddenApps(await phone.app.apps.list(), rules), 'work');
-        await phone.act(() => [phone.app.filter.setAllowed(app, true), phone.notify(PACKAGES.workChat)]);
-        expect(shade(phone)).toEqual([PACKAGES.workChat]);
-    });
+test('while it is off, the listener sends nothing and the shade is not read', async () => {
+    const phone = await openPhone({}, ACCESS);
+    expect(phone.calls['gate.readShade']).toBeUndefined();
+    phone.setFault('events', { fail: true });
+    await post(phone, PACKAGES.mail);
+    await phone.act(() => phone.app.filter.setEnabled(true));
+    await phone.act(() => phone.setFault('events'));
+    await post(phone, PACKAGES.bank);
+    expect(shade(phone)).toEqual([PACKAGES.mail]);
+});
 
-    const LABELS = ['Zoo', 'Café', 'Éco Maps', 'Straße', 'İş Bankası', 'Wi-Fi', 'Chef’s', '微信', 'C++ (beta)'];
-    const APPS = listApps(LABELS.map((label, i) => ({ ...appFacts(`com.example.n${i}`), label })));
-
-    test.each([
-        ['  CAFE ', ['Café']],
-        ['cafe\u0301', ['Café']],
-        ['maps\u00a0 eco', ['Éco Maps']],
-        ['ecomaps', ['Éco Maps']],
-        ['strasse', ['Straße']],
-        ['is bankasi', ['İş Bankası']],
-        ['wifi', ['Wi-Fi']],
-        ["chef's", ['Chef’s']],
-        ['微', ['微信']],
-        ['++ (', ['C++ (beta)']],
-        ['nothing', []],
-    ])('searching for %j finds %j', (query, labels) => {
-        expect(searchApps(APPS, query).map(app => app.label)).toEqual(labels);
-    });
-
-    test('is sorted without regard to accents, and blank searches keep it whole', () => {
-        expect(APPS.slice(1, 4).map(app => app.label)).toEqual(['Café', 'Chef’s', 'Éco Maps']);
-        expect(searchApps(APPS, '  ')).toBe(APPS);
-    });
-
-    test('keeps a private app that has been uninstalled', () => {
-        expect(withMarkedApps([], { 'com.example.gone': 'always' })).toMatchObject([{ label: 'com.example.gone' }]);
-    });
+test('neither words nor keys are stored or logged', async () => {
+    const SECRET = '+447700900123';
+    const phone = await filtering();
+    phone.setFault('gate', { fail: true });
+    await post(phone, PACKAGES.workChat, { key: SECRET, groupKey: SECRET, title: SECRET, text: SECRET });
+    phone.setFault('gate');
+    await phone.advance(10_000);
+    expect(count(phone)).toBe(1);
+    expect(JSON.stringify([phone.state.stored, phone.state.errors.map(String)])).not.toContain('7700900123');
 });

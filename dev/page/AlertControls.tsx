@@ -17,6 +17,12 @@ function sendGroup() {
     phone.notify(mail, { groupKey, key: groupKey, summary: true, title: '2 new emails', text: 'Payroll, Solicitor' });
 }
 
+function sendGroupedAlarm() {
+    const groupKey = `0|${clock}|alarms`;
+    phone.notify(clock, { groupKey, key: groupKey, summary: true, title: 'Alarms', text: '1 ringing' });
+    phone.notify(clock, { groupKey, category: 'alarm', title: 'Alarm', text: 'Leave for the station' });
+}
+
 function sendBurst() {
     for (let count = 1; count <= BURST; count++) {
         phone.notify(messages, { title: 'Family', text: `Message ${count} of ${BURST}`, category: 'msg' });
@@ -29,6 +35,11 @@ type Sender = [label: string, icon: icons.Icon, send: () => void];
 
 const EVERYDAY: Sender[] = [
     ['Message', icons.MessageCircle, from(messages, 'Landlord', 'The rent is two days late', { category: 'msg' })],
+    [
+        'Quiet chat',
+        icons.MessageCircle,
+        from(messages, 'Sam', 'Are you nearly here?', { key: `0|${messages}|sam`, alertsOnce: true }),
+    ],
     ['Bank code', icons.Landmark, from(bank, 'Sign-in code', 'Your code is 604 117')],
     ['Group of two', icons.Layers, sendGroup],
     [`Burst of ${BURST}`, icons.Zap, sendBurst],
@@ -43,6 +54,7 @@ const EVERYDAY: Sender[] = [
 const SPECIAL: Sender[] = [
     ['Call', icons.Phone, phone.ring],
     ['Alarm', icons.AlarmClock, from(clock, 'Alarm', 'Evening tablets', { category: 'alarm' })],
+    ['Alarm in a group', icons.Layers, sendGroupedAlarm],
     ['System', icons.Smartphone, from(system, 'Battery low', '15 % left')],
     [
         'Ongoing',

@@ -1,6 +1,6 @@
 import type { Context } from '../context';
 import type { Jobs } from './jobs';
-import { judgeShade, mustShow } from './judge';
+import { cameWhileHiding, judgeShade, mustShow } from './judge';
 import type { NotificationFacts } from './ports';
 import { createReplacements } from './replacements';
 import { hidingWanted, isHiding } from './select';
@@ -8,7 +8,7 @@ import { hidingWanted, isHiding } from './select';
 /** Takes notifications out of the shade, each only once its replacement is there. */
 export function createHider(context: Context, jobs: Jobs, onRemoved: (removed: NotificationFacts[]) => void) {
     const { get } = context;
-    const { gate } = context.ports;
+    const { clock, gate } = context.ports;
     const replacements = createReplacements(context, jobs);
     /** The latest post of each key that should go and may still show. Work under way drops whatever leaves this. */
     const marked = new Map<string, NotificationFacts>();
@@ -40,7 +40,12 @@ export function createHider(context: Context, jobs: Jobs, onRemoved: (removed: N
     async function sweep() {
         const known = [...marked.values()];
         const shade = await gate.readShade();
-        const verdict = judgeShade(get().settings, shade, key => marked.has(key));
+        const [{ settings }, wall] = [get(), clock.wall()];
+        const verdict = judgeShade(
+            settings,
+            shade,
+            facts => marked.has(facts.key) || cameWhileHiding(settings, facts, wall),
+        );
         const unwanted = isHiding(get()) ? [...verdict.remove, ...verdict.spared] : [];
         unmark(known);
         unwanted.forEach(facts => marked.set(facts.key, marked.get(facts.key) ?? facts));

@@ -15,20 +15,31 @@ export const mustShow = (settings: Settings, facts: NotificationFacts) =>
     facts.media ||
     !facts.clearable;
 
+/** A moment that lies in the future was noted before the clock was set back, so it is earlier than anything new. */
+export const isOlderThan = ({ postedAt }: NotificationFacts, moment: number, wall: number) =>
+    postedAt < moment && moment <= wall;
+
 /** It came after hiding began, and after its app was last taken off the allow list. */
-function cameWhileHiding({ notifications, notificationRules }: Settings, { app, postedAt }: NotificationFacts) {
-    const ruledAt = Date.parse(notificationRules.rules[app.packageName]?.updatedAt ?? '') || 0;
-    return notifications.hidingSince !== null && postedAt > Math.max(notifications.hidingSince, ruledAt);
+export function cameWhileHiding(
+    { notifications, notificationRules }: Settings,
+    facts: NotificationFacts,
+    wall: number,
+) {
+    const ruledAt = Date.parse(notificationRules.rules[facts.app.packageName]?.updatedAt ?? '') || 0;
+    return facts.postedAt > (notifications.hidingSince ?? Infinity) && !isOlderThan(facts, ruledAt, wall);
 }
 
 /**
  * What to remove from a shade. A summary holds its children's text, and takes them with it when it goes: so it goes
  * with the whole of its group, or is `spared` for as long as one of them must show.
  */
-export function judgeShade(settings: Settings, shade: NotificationFacts[], isMarked: (key: string) => boolean) {
+export function judgeShade(
+    settings: Settings,
+    shade: NotificationFacts[],
+    isNew: (facts: NotificationFacts) => boolean,
+) {
     const groupsOf = (members: NotificationFacts[]) => new Set(members.map(facts => facts.groupKey));
-    const isDue = (facts: NotificationFacts) =>
-        !mustShow(settings, facts) && (isMarked(facts.key) || cameWhileHiding(settings, facts));
+    const isDue = (facts: NotificationFacts) => !mustShow(settings, facts) && isNew(facts);
 
     const showing = groupsOf(shade.filter(facts => mustShow(settings, facts)));
     const summaries = shade.filter(facts => facts.summary && isDue(facts));

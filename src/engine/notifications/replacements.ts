@@ -1,6 +1,7 @@
 import { REPLACEMENT_TITLE } from '../../constants/notifications';
 import type { Context } from '../context';
 import type { Jobs } from './jobs';
+import { isOlderThan } from './judge';
 import { createPacer } from './pacer';
 import type { NotificationFacts, Replacement } from './ports';
 
@@ -17,9 +18,11 @@ const byTarget = (a: NotificationFacts, b: NotificationFacts) =>
 
 /** Keeps one "New notification" for each source app. */
 export function createReplacements(context: Context, jobs: Jobs) {
-    const { gate } = context.ports;
+    const { clock, gate } = context.ports;
     /** Each only points a replacement that already shows at a later message, so it can wait, or even be lost. */
     const updates = new Map<string, Replacement>();
+    /** By slot, when the message that it opens was posted. */
+    let targetTimes = new Map<string, number>();
     const pacer = createPacer(context, UPDATE_GAP_MS, jobs.define('updateReplacement', updateNext));
     const clearShade = jobs.define('clearReplacements', () => gate.clearReplacements());
 
@@ -45,18 +48,24 @@ export function createReplacements(context: Context, jobs: Jobs) {
         async provide(originals: NotificationFacts[], filled: string[]) {
             const owners = new Set(filled.filter(slot => slot !== SHARED_SLOT));
             const missing = new Map<string, Replacement>();
-            for (const { key, summary, app } of [...originals].sort(byTarget)) {
-                const { packageName } = app;
+            targetTimes = new Map([...targetTimes].filter(([slot]) => filled.includes(slot)));
+            for (const facts of [...originals].sort(byTarget)) {
+                const { key, summary, postedAt } = facts;
+                const { packageName } = facts.app;
                 if (owners.size < OWN_SLOTS) {
                     owners.add(packageName);
                 }
                 const slot = owners.has(packageName) ? packageName : SHARED_SLOT;
                 const replacement = { slot, key, packageName, title: REPLACEMENT_TITLE };
+                const isLatest = !summary && !isOlderThan(facts, targetTimes.get(slot) ?? 0, clock.wall());
+                if (isLatest) {
+                    targetTimes.set(slot, postedAt);
+                }
                 if (!filled.includes(slot)) {
                     missing.set(slot, replacement);
                     updates.delete(slot);
                     pacer.holdOff(RATE_WINDOW_MS);
-                } else if (!summary) {
+                } else if (isLatest) {
                     updates.set(slot, replacement);
                 }
             }
