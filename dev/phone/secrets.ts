@@ -17,8 +17,19 @@ export function secretsPort(process: AppProcess): SecretStore {
     const { device } = process;
     const request = <R>(method: string, effect: () => R | Promise<R>) =>
         process.request(`secrets.${method}`, 'secrets', effect);
-    const prompt = async (kind: QuickMethod, title: string) =>
-        availableMethods(device.state)[kind] ? RESULTS[await device.ask({ kind, title })] : 'unavailable';
+
+    /** With no fingerprint, a prompt that accepts either asks for the screen lock. */
+    async function prompt(method: QuickMethod, title: string): Promise<PromptResult> {
+        const available = availableMethods(device.state);
+        if (!available.device) {
+            return 'unavailable';
+        }
+        if (device.state.promptHangs) {
+            return new Promise(() => {});
+        }
+        return RESULTS[await device.ask({ kind: available[method] ? method : 'device', title })];
+    }
+
     return {
         hasPin: () => request('hasPin', () => device.state.pinDigest !== null),
         setPin: pin => request('setPin', () => device.set({ pinDigest: digestPin(pin) })),

@@ -7,8 +7,14 @@ export const SETTINGS = {
     tool: 'Shortcut tool',
     toolDetails: {
         guard: 'Turns your saved mode on and off',
-        dim: 'The dim alone',
-        pattern: 'The pattern alone, at 40\u00a0% or more',
+        dim: 'Adds the dim to whatever shows',
+        pattern: 'Adds the pattern to whatever shows',
+    },
+    tryFirst: 'You try that first.',
+    toolRefused: {
+        title: 'Not changed',
+        missed: 'Panic Dim is set only once you have tried the way out. Choose it again.',
+        needsOverlay: 'Panic Dim needs permission to draw over other apps.',
     },
     app: 'App',
     appearance: 'Appearance',
@@ -21,7 +27,6 @@ export const SETTINGS = {
         body:
             'This turns off the guard, the triggers, Full cover and notification hiding, removes your PIN and ' +
             'forgets your choices for each app. It cannot be undone.',
-        failed: 'Nothing was reset: Android’s secure storage did not answer. Try again.',
         confirm: 'Reset',
     },
 };

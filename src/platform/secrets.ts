@@ -51,13 +51,11 @@ async function outcomeOf(attempt: Promise<Result | false>): Promise<PromptResult
     }
 }
 
-async function availableMethods() {
-    const [device, biometry] = await Promise.all([isPasscodeAuthAvailable(), getSupportedBiometryType()]);
-    return { device, biometric: biometry !== null };
-}
-
 export const secrets: SecretStore = {
-    availableMethods,
+    async availableMethods() {
+        const [device, biometry] = await Promise.all([isPasscodeAuthAvailable(), getSupportedBiometryType()]);
+        return { device, biometric: biometry !== null };
+    },
     hasPin: () => hasGenericPassword(PIN),
     async setPin(pin) {
         await setGenericPassword(ACCOUNT, await hashPin(pin), { ...PIN, storage: STORAGE_TYPE.AES_GCM_NO_AUTH });
@@ -67,7 +65,7 @@ export const secrets: SecretStore = {
         return entry && matchesPin(pin, entry.password);
     },
     async enrol(method, title) {
-        if (!(await availableMethods())[method]) {
+        if (!(await isPasscodeAuthAvailable())) {
             return 'unavailable';
         }
         // Otherwise the old key is used again, dead or not.

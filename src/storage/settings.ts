@@ -31,9 +31,9 @@ export function createStoredSettings({ store, onSettings, onHealth, report }: Op
     const damaged = new Set<DocumentName>();
     /** Damaged text is copied aside before its document is overwritten. */
     const uncopied = new Map<DocumentName, string>();
-    let wipeDue = false;
     let reading: Promise<void> | null = null;
-    let lastPass = Promise.resolve(true);
+    /** The end of the queue in which passes and wipes take turns. */
+    let lastPass: Promise<unknown> = Promise.resolve();
     let nextPass: Promise<boolean> | null = null;
 
     function apply<Name extends DocumentName>(name: Name, edit: Edit<Name>): boolean {
@@ -90,15 +90,6 @@ export function createStoredSettings({ store, onSettings, onHealth, report }: Op
         return reading;
     }
 
-    async function wipe() {
-        wipeDue = false;
-        if (!(await attempt(() => store.clear()))) {
-            wipeDue = true;
-            return false;
-        }
-        return true;
-    }
-
     async function write(name: DocumentName) {
         dirty.delete(name);
         const written = await attempt(async () => {
@@ -117,9 +108,9 @@ export function createStoredSettings({ store, onSettings, onHealth, report }: Op
 
     async function writePass(): Promise<boolean> {
         nextPass = null;
-        let saved = !wipeDue || (await wipe());
+        let saved = true;
         for (const name of [...dirty]) {
-            if (!wipeDue && !unread.has(name)) {
+            if (!unread.has(name)) {
                 saved = (await write(name)) && saved;
             }
         }
@@ -145,6 +136,18 @@ export function createStoredSettings({ store, onSettings, onHealth, report }: Op
         }
     }
 
+    async function wipePass<Result>(whileEmpty: () => Promise<Result>): Promise<Result | null> {
+        if (!(await attempt(() => store.clear()))) {
+            return null;
+        }
+        let result: Result | null = null;
+        await attempt(async () => {
+            result = await whileEmpty();
+        });
+        DOCUMENT_NAMES.filter(name => settings[name] !== DEFAULTS[name]).forEach(name => dirty.add(name));
+        return result;
+    }
+
     return {
         sync,
         change,
@@ -164,12 +167,21 @@ export function createStoredSettings({ store, onSettings, onHealth, report }: Op
             publish();
             return sync();
         },
-        clear(): Promise<boolean> {
+        /**
+         * Empties storage and runs `whileEmpty`, during which nothing is written. What memory holds after that is
+         * written back, so the wipe lasts only if it calls `forget`. Resolves to null if storage could not be emptied.
+         */
+        async wipe<Result>(whileEmpty: () => Promise<Result>): Promise<Result | null> {
+            const pass = lastPass.then(() => wipePass(whileEmpty));
+            lastPass = pass;
+            const result = await pass;
+            await writeChanged();
+            return result;
+        },
+        forget() {
             settings = DEFAULTS;
             [dirty, unread, damaged, uncopied].forEach(names => names.clear());
-            wipeDue = true;
             publish();
-            return sync();
         },
     };
 }

@@ -1,95 +1,55 @@
 import type { Context } from '../context';
-import type { Command } from '../events';
-import type { PromptResult } from '../ports';
+import { inUse } from '../inputs/phoneStatus';
+import type { State } from '../state';
+import type { WriteLock } from './state';
 
-const RELOCK_MS = 30_000;
-/** A command whose lock screen never came up must not run when the owner unlocks later. */
-const PENDING_MS = 10_000;
+export const RELOCK_MS = 30_000;
 
-export type PromptOutcome = PromptResult | 'error';
+function lockDue({ phone, lock }: State): 'no' | 'soon' | 'now' {
+    if (!lock.hasPin) {
+        return 'no';
+    }
+    if (!inUse(phone) || phone.app === 'closed') {
+        return 'now';
+    }
+    return phone.app === 'hidden' ? 'soon' : 'no';
+}
 
-/** When the app is locked, and the command that waits on the lock screen. */
-export function createSession({ get, writerOf, watch, deadlines, ports, report }: Context) {
+interface Listeners {
+    onOpen(): void;
+    onLock(): void;
+}
+
+/** When Sidelong is locked: with the phone, on being closed, and after a while out of sight. Nothing holds that off. */
+export function createSession({ get, watch, deadlines, ports }: Context, write: WriteLock, listeners: Listeners) {
     const relock = deadlines.alarm();
-    const pendingEnd = deadlines.alarm();
-    /** The lock screen has shown the pending command, so leaving now cancels it. */
-    let pendingSeen = false;
 
-    let runPending = () => {};
-
-    const patch = writerOf('lock');
-
-    function dropPending() {
-        pendingEnd.clear();
-        patch({ pending: null });
+    function lock() {
+        write({ locked: true });
+        listeners.onLock();
     }
 
-    /** Android's credential screen stops the Activity, which does not count as leaving. */
-    function followApp() {
-        const { phone, lock } = get();
-        if (phone.app === 'visible' || lock.prompting) {
-            relock.clear();
-            pendingEnd.clear();
-            pendingSeen = true;
-            return;
-        }
-        if (pendingSeen) {
-            dropPending();
-        }
-        if (phone.app === 'closed') {
-            relock.clear();
-            patch({ locked: lock.hasPin, mayChangePin: false });
-        } else if (lock.hasPin && (!lock.locked || lock.mayChangePin)) {
-            relock.set(ports.clock.now() + RELOCK_MS, () => patch({ locked: get().lock.hasPin, mayChangePin: false }));
+    function follow() {
+        const due = lockDue(get());
+        relock.clear();
+        if (due === 'now') {
+            lock();
+        } else if (due === 'soon' && (!get().lock.locked || get().lock.proof)) {
+            relock.set(ports.clock.now() + RELOCK_MS, lock);
         }
     }
 
     function open() {
-        const { pending } = get().lock;
-        patch({ locked: false, pending: null, storeFailed: false });
-        followApp();
-        if (pending) {
-            runPending();
-        }
+        write({ locked: false });
+        listeners.onOpen();
+        follow();
     }
 
-    watch(({ phone }) => phone.app, followApp);
+    watch(lockDue, follow);
+    watch(
+        state => state.lock.keystore !== 'asking' && !state.lock.hasPin,
+        noPin => noPin && open(),
+    );
 
-    return {
-        patch,
-        open,
-        followApp,
-        dropPending,
-        hold(command: Command, run: () => void) {
-            runPending = run;
-            patch({ pending: command });
-            pendingSeen = get().phone.app === 'visible';
-            if (!pendingSeen) {
-                pendingEnd.set(ports.clock.now() + PENDING_MS, dropPending);
-                ports.phone.openApp();
-            }
-        },
-        /** Runs one of Android's prompts, with the guard lifted so that an optical reader can light the finger. */
-        async prompt(ask: () => Promise<PromptResult>, onOk: () => void): Promise<PromptOutcome> {
-            if (get().lock.prompting || get().phone.app !== 'visible') {
-                return 'cancelled';
-            }
-            patch({ prompting: true });
-            try {
-                const result = await ask();
-                if (result === 'ok') {
-                    onOk();
-                }
-                return result;
-            } catch (error) {
-                report(error);
-                return 'error';
-            } finally {
-                patch({ prompting: false });
-                followApp();
-            }
-        },
-    };
+    return { open };
 }
-
-export type Session = ReturnType<typeof createSession>;

@@ -1,19 +1,26 @@
 import type { Context } from '../context';
-import type { Session } from './session';
+import { orError } from './calls';
+import { PIN_LENGTH } from './pin';
+import { lockIsRead } from './select';
+import type { WriteLock } from './state';
 
 const MAX_ATTEMPTS = 5;
-const WAIT_MS = 30_000;
+export const WAIT_MS = 30_000;
+/** A restart forgets a wait that could not be stored, so such a guess is also held back before its check. */
+export const UNRECORDED_MS = 3000;
 
-/** `waiting`: refused unchecked, or wrong for the fifth time. `lock.waitUntil` says for how long. */
-export type PinCheck = 'ok' | 'wrong' | 'waiting' | 'error';
+/** `waiting`: refused unchecked, or wrong once too often. `lock.waitUntil` says for how long. */
+export type PinCheck = 'ok' | 'wrong' | 'waiting' | 'tooLong' | 'cancelled' | 'error';
 
 /** The one place where a PIN is checked, so that no screen can skip the count or the wait. */
-export function createVerifier({ get, storage, deadlines, ports, report }: Context, { patch }: Session) {
+export function createVerifier(context: Context, write: WriteLock) {
+    const { get, watch, storage, deadlines, ports } = context;
     const waitEnd = deadlines.alarm();
+    let cancellations = 0;
 
     function forgive() {
         waitEnd.clear();
-        patch({ waitUntil: null });
+        write({ waitUntil: null });
         storage.save('lock', { failedAttempts: 0, waitFrom: null });
     }
 
@@ -31,32 +38,65 @@ export function createVerifier({ get, storage, deadlines, ports, report }: Conte
             return false;
         }
         storage.save('lock', { waitFrom: from });
-        patch({ waitUntil: from + WAIT_MS });
+        write({ waitUntil: from + WAIT_MS });
         waitEnd.set(from + WAIT_MS, forgive);
         return true;
     }
 
-    const countAttempt = (more: number) =>
+    const countAttempts = (more: number) =>
         storage.save('lock', ({ failedAttempts }) => ({ failedAttempts: Math.max(0, failedAttempts + more) }));
 
-    async function check(pin: string): Promise<PinCheck> {
+    /** Resolves to true once the guess is stored, or to false after `UNRECORDED_MS`. */
+    function recordGuess(): Promise<boolean> {
+        const limit = deadlines.alarm();
+        return new Promise<boolean>(resolve => {
+            limit.set(ports.clock.now() + UNRECORDED_MS, () => resolve(false));
+            countAttempts(1).then(stored => stored && resolve(true));
+        }).finally(limit.clear);
+    }
+
+    async function judge(pin: string): Promise<PinCheck> {
         if (enforceWait()) {
             return 'waiting';
         }
+        if (pin.length > PIN_LENGTH.max) {
+            return 'tooLong';
+        }
         // Counted first, so that killing the app during the check earns no free guess.
-        await countAttempt(1);
-        try {
-            if (await ports.secrets.verifyPin(pin)) {
-                forgive();
-                return 'ok';
-            }
-            return enforceWait() ? 'waiting' : 'wrong';
-        } catch (error) {
-            report(error);
-            countAttempt(-1);
+        const recorded = await recordGuess();
+        const right = await orError(context, ports.secrets.verifyPin(pin));
+        if (right === 'error') {
+            countAttempts(-1);
             return 'error';
         }
+        if (right) {
+            forgive();
+            return 'ok';
+        }
+        if (!recorded) {
+            countAttempts(MAX_ATTEMPTS);
+        }
+        return enforceWait() ? 'waiting' : 'wrong';
     }
 
-    return { check, enforceWait, forgive };
+    watch(lockIsRead, enforceWait);
+
+    return {
+        forgive,
+        async check(pin: string, onRight: () => void): Promise<PinCheck> {
+            const before = cancellations;
+            const result = await judge(pin);
+            if (cancellations !== before) {
+                return 'cancelled';
+            }
+            if (result === 'ok') {
+                onRight();
+            }
+            return result;
+        },
+        /** A check that is under way is still counted, but leads to nothing. */
+        cancel() {
+            cancellations++;
+        },
+    };
 }

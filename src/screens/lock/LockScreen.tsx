@@ -1,35 +1,31 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { FingerprintPattern, Smartphone } from '../../components/icons';
 import { COMMON } from '../../constants/common';
 import { LOCK } from '../../constants/lock';
-import { useBack } from '../../hooks/useBack';
-import { useEngine } from '../../hooks/useEngine';
+import { fellBack } from '../../engine/lock/select';
+import { useEngine, useEngineState } from '../../hooks/useEngine';
 import { ForgotPin } from './ForgotPin';
+import { Opening } from './Opening';
 import { PinPrompt } from './PinPrompt';
 import { useUnlock } from './useUnlock';
 
 const GLYPHS = { biometric: FingerprintPattern, device: Smartphone };
 
 /** Nothing takes Back from the PIN pad, so Android leaves the app. */
-export function LockScreen() {
+function Unlock() {
     const { lock } = useEngine();
     const { method, pending, storeFailed, result, prompt, retry, submit } = useUnlock();
+    const subtitle = useEngineState(state => (fellBack(state) ? LOCK.fellBack : LOCK.subtitle));
     const [forgot, setForgot] = useState(false);
-    const backToPad = useCallback(() => {
-        lock.abandonPinChange();
-        setForgot(false);
-        return true;
-    }, [lock]);
-    useBack(forgot ? backToPad : null);
 
     if (forgot) {
-        return <ForgotPin onClose={backToPad} />;
+        return <ForgotPin onClose={() => setForgot(false)} />;
     }
     return (
         <PinPrompt
             title={LOCK.title}
-            subtitle={(pending && LOCK.pending[pending]) ?? LOCK.subtitle}
+            subtitle={(pending && LOCK.pending[pending]) ?? subtitle}
             result={result}
             onSubmit={submit}>
             {storeFailed && <Button kind="plain" label={COMMON.retry} onPress={retry} />}
@@ -38,4 +34,8 @@ export function LockScreen() {
             {pending && <Button kind="plain" label={COMMON.cancel} onPress={lock.dropPending} />}
         </PinPrompt>
     );
+}
+
+export function LockScreen() {
+    return useEngineState(state => state.lock.keystore === 'asking') ? <Opening /> : <Unlock />;
 }

@@ -11,6 +11,7 @@ import { useEngineState } from '../../hooks/useEngine';
 import { useLayout } from '../../hooks/useLayout';
 import { COLUMN_WIDTH, RADIUS, SPACE, themed } from '../../theme';
 import { PinPad } from './PinPad';
+import { useLingering } from './useLingering';
 import { usePinEntry } from './usePinEntry';
 
 /** On anything shorter, for the size of its text, the mark would push the pad off the screen. */
@@ -35,7 +36,10 @@ export function PinPrompt({ title, subtitle, result, onSubmit, choosing, childre
     const waitUntil = useEngineState(state => (choosing ? null : state.lock.waitUntil));
     const seconds = useCountdown(waitUntil);
     const waiting = waitUntil !== null;
-    const problem = waiting ? PIN.wait(seconds) : length === 0 && LOCK_PROBLEMS[result];
+    const typingProblem = length > PIN_LENGTH.max && LOCK_PROBLEMS.tooLong;
+    const entryProblem = length === 0 ? LOCK_PROBLEMS[result] : typingProblem;
+    const problem = waiting ? PIN.wait(seconds) : entryProblem;
+    const slow = useLingering(busy);
     const pad = <PinPad disabled={busy || waiting} empty={length === 0} {...keys} />;
     return (
         <Frame>
@@ -47,7 +51,7 @@ export function PinPrompt({ title, subtitle, result, onSubmit, choosing, childre
                             {title}
                         </Text>
                         <Text ink="quiet" centred>
-                            {subtitle}
+                            {slow ? PIN.checking : subtitle}
                         </Text>
                         <View
                             aria-live={waiting ? 'off' : 'polite'}

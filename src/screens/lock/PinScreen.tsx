@@ -1,46 +1,80 @@
 import { useEffect, useState } from 'react';
 import { Button } from '../../components/Button';
 import { COMMON } from '../../constants/common';
-import { type LockResult, PIN } from '../../constants/lock';
-import { useEngine } from '../../hooks/useEngine';
+import { LOCK, type LockResult, PIN } from '../../constants/lock';
+import { useBack } from '../../hooks/useBack';
+import { useEngine, useEngineState } from '../../hooks/useEngine';
 import type { ScreenProps } from '../../navigation/routes';
+import { ForgotPin } from './ForgotPin';
 import { NewPin } from './NewPin';
 import { PinPrompt } from './PinPrompt';
 
-/** Sets, changes or removes the PIN. The last two ask for the current one first. */
-export function PinScreen({ route, navigation }: ScreenProps<'Pin'>) {
-    const { purpose } = route.params;
-    const { lock } = useEngine();
-    const [confirmed, setConfirmed] = useState(false);
+const stay = () => true;
+
+/** Every change to the lock is made here, after the current PIN if there is one. */
+export function PinScreen({ route: { params }, navigation }: ScreenProps<'Pin'>) {
+    const { lock, settings } = useEngine();
+    const hasPin = useEngineState(state => state.lock.hasPin);
+    const [step, setStep] = useState<'current' | 'forgot' | 'new' | 'changing'>(hasPin ? 'current' : 'new');
     const [result, setResult] = useState<LockResult>('ok');
-    // Hashing takes a moment, in which the user may have left already.
+    // A relock or a reset may have taken this screen away already.
     const close = () => navigation.isFocused() && navigation.goBack();
 
-    useEffect(() => lock.abandonPinChange, [lock]);
+    useEffect(() => navigation.addListener('beforeRemove', lock.dropProof), [navigation, lock]);
+    // Leaving calls off a check, but it could not stop the change that follows.
+    const changing = step === 'changing';
+    useBack(changing ? stay : null);
 
-    async function confirm(pin: string) {
-        const check = await lock.confirmPin(pin);
-        if (!navigation.isFocused()) {
-            lock.abandonPinChange();
-        } else if (check !== 'ok') {
-            setResult(check);
-        } else if (purpose === 'change') {
-            setConfirmed(true);
+    function askAgain(reason: LockResult) {
+        setResult(reason);
+        setStep('current');
+    }
+
+    async function change(make: () => Promise<LockResult>) {
+        setStep('changing');
+        const outcome = await make();
+        if (outcome === 'ok' || outcome === 'cancelled') {
+            close();
         } else {
-            const removal = await lock.removePin();
-            setResult(removal);
-            if (removal === 'ok') {
-                close();
-            }
+            askAgain(outcome);
         }
     }
 
-    if (purpose === 'set' || purpose === 'backup' || confirmed) {
-        return <NewPin backup={purpose === 'backup'} onClose={close} />;
+    async function confirm(pin: string) {
+        const check = await lock.confirmPin(pin);
+        setResult(check);
+        if (check !== 'ok') {
+            return;
+        }
+        switch (params.purpose) {
+            case 'set':
+                return setStep('new');
+            case 'method':
+                return change(() => lock.setMethod(params.method));
+            case 'remove':
+                return change(lock.removePin);
+            case 'reset':
+                return change(settings.reset);
+        }
+    }
+
+    function forgot() {
+        lock.dropProof();
+        setStep('forgot');
+    }
+
+    if (step === 'forgot') {
+        return <ForgotPin onClose={replaced => (replaced && params.purpose === 'set' ? close() : askAgain('ok'))} />;
+    }
+    if (step === 'new') {
+        const backup = params.purpose === 'method';
+        const save = (pin: string) => (backup ? lock.setMethod(params.method, pin) : lock.setPin(pin));
+        return <NewPin backup={backup} save={save} onClose={close} onRefused={askAgain} />;
     }
     return (
-        <PinPrompt title={PIN.current.title} subtitle={PIN.current[purpose]} result={result} onSubmit={confirm}>
-            <Button kind="plain" label={COMMON.cancel} onPress={close} />
+        <PinPrompt title={PIN.current.title} subtitle={PIN.current[params.purpose]} result={result} onSubmit={confirm}>
+            <Button kind="plain" label={LOCK.forgot} disabled={changing} onPress={forgot} />
+            <Button kind="plain" label={COMMON.cancel} disabled={changing} onPress={close} />
         </PinPrompt>
     );
 }

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { PIN_LENGTH } from '../../engine/lock/pin';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
 
 /** The digits typed so far. They are dropped once submitted, and when the user leaves the app. */
@@ -16,7 +15,7 @@ export function usePinEntry(onSubmit: (pin: string) => Promise<void>) {
         busy,
         onDigit(digit: string) {
             engine.haptic();
-            setPin(typed => (typed + digit).slice(0, PIN_LENGTH.max));
+            setPin(typed => typed + digit);
         },
         onDelete: () => setPin(typed => typed.slice(0, -1)),
         async onConfirm() {

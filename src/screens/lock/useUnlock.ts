@@ -11,7 +11,7 @@ export function useUnlock() {
         method: quickMethod(state),
         pending: state.lock.pending,
         inFront: state.phone.app === 'visible' && inUse(state.phone),
-        storeFailed: state.lock.storeFailed,
+        storeFailed: state.lock.keystore === 'failed',
     }));
     const [result, setResult] = useState<LockResult>('ok');
     // Not once a visit: coming back from a cancelled credential screen is a visit too.
@@ -37,7 +37,7 @@ export function useUnlock() {
         storeFailed,
         prompt,
         result: storeFailed && result === 'ok' ? 'error' : result,
-        retry: () => lock.refresh().then(() => setResult('ok')),
+        retry: () => lock.retry().then(() => setResult('ok')),
         submit: (pin: string) => lock.unlock(pin).then(setResult),
     };
 }
