@@ -32,7 +32,6 @@ export function createStoredSettings({ store, onSettings, onHealth, report }: Op
     /** Damaged text is copied aside before its document is overwritten. */
     const uncopied = new Map<DocumentName, string>();
     let reading: Promise<void> | null = null;
-    /** The end of the queue in which passes and wipes take turns. */
     let lastPass: Promise<unknown> = Promise.resolve();
     let nextPass: Promise<boolean> | null = null;
 
@@ -119,9 +118,16 @@ export function createStoredSettings({ store, onSettings, onHealth, report }: Op
         return saved;
     }
 
+    /** Passes never overlap, because calls to the store can land out of order. */
+    function inTurn<Result>(pass: () => Promise<Result>): Promise<Result> {
+        const result = lastPass.then(pass);
+        lastPass = result;
+        return result;
+    }
+
     /** Calls made during a pass share the next one. */
     function writeChanged(): Promise<boolean> {
-        nextPass ??= lastPass = lastPass.then(writePass);
+        nextPass ??= inTurn(writePass);
         return nextPass;
     }
 
@@ -172,9 +178,7 @@ export function createStoredSettings({ store, onSettings, onHealth, report }: Op
          * written back, so the wipe lasts only if it calls `forget`. Resolves to null if storage could not be emptied.
          */
         async wipe<Result>(whileEmpty: () => Promise<Result>): Promise<Result | null> {
-            const pass = lastPass.then(() => wipePass(whileEmpty));
-            lastPass = pass;
-            const result = await pass;
+            const result = await inTurn(() => wipePass(whileEmpty));
             await writeChanged();
             return result;
         },

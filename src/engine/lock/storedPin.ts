@@ -6,6 +6,7 @@ import type { WriteLock } from './state';
 
 /** A Keystore that is silent for this long has failed. It is less than a held command lasts. */
 export const KEYSTORE_MS = 45_000;
+const COPY_MS = 3000;
 
 /** Only a sound copy can say that there is no PIN. */
 const mayHavePin = (state: State) =>
@@ -63,7 +64,7 @@ export function createStoredPin(context: Context, write: WriteLock) {
                 return 'error';
             }
             // The copy goes first, so that a kill does not leave it saying "no PIN" while there is one.
-            storage.save('lock', { pinSet: true });
+            await within(context, COPY_MS, storage.save('lock', { pinSet: true }));
             const failed = (await orError(context, ports.secrets.setPin(pin))) === 'error';
             record(hasPin || !failed);
             return failed ? 'error' : 'ok';

@@ -21,6 +21,7 @@ export function PinScreen({ route: { params }, navigation }: ScreenProps<'Pin'>)
     const close = () => navigation.isFocused() && navigation.goBack();
 
     useEffect(() => navigation.addListener('beforeRemove', lock.dropProof), [navigation, lock]);
+    useEffect(() => lock.dropProof, [lock]);
     // Leaving calls off a check, but it could not stop the change that follows.
     const changing = step === 'changing';
     useBack(changing ? stay : null);

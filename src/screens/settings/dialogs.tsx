@@ -52,7 +52,9 @@ export function ShortcutToolDialog({ navigation }: ScreenProps<'ShortcutTool'>) 
             details={{ ...SETTINGS.toolDetails, panicDim: `${SHAKE.wayOut[release]} ${SETTINGS.tryFirst}` }}
             value={useEngineState(state => state.settings.app.shortcutTool)}
             onChange={choose}>
-            {refused && <Notice title={title} {...(canOverlay ? { body: missed } : { body: needsOverlay, actions: [grant] })} />}
+            {refused && (
+                <Notice title={title} {...(canOverlay ? { body: missed } : { body: needsOverlay, actions: [grant] })} />
+            )}
         </ChoiceDialog>
     );
 }
