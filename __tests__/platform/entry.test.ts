@@ -38,6 +38,8 @@ async function coldStart(event, stored = {}, prepare = _ => {}) {
 
 const wake = { type: 'wake' };
 const tileTap = { type: 'command', command: 'shortcutOn' };
+const guardOn = { guard: { guardEnabled: true } };
+const withPin = ({ keychain }) => keychain.entries.set('pin', {});
 const panicTile = { app: { shortcutTool: 'panicDim' } };
 
 test('user report: red-moon: a tile tap with the process dead covers the screen and lights the tile', async () => {
@@ -50,9 +52,9 @@ test('user report: red-moon: a tile tap with the process dead covers the screen 
 });
 
 test('a cold tile tap evaluates no screen, navigation, animation or crypto module', async () => {
-    const { rn, loadCrypto } = await coldStart(tileTap, {}, ({ keychain }) => keychain.entries.set('pin', {}));
+    const { rn, loadCrypto } = await coldStart(tileTap, {}, withPin);
     const evaluated = Object.keys(require.cache).map(file => file.replaceAll('\\', '/'));
-    expect(evaluated).toContainEqual(expect.stringContaining('src/engine/scene/build.ts'));
+    expect(evaluated).toContainEqual(expect.stringContaining('src/engine/outputs/scene/build.ts'));
     expect(evaluated.filter(file => INTERFACE.test(file))).toEqual([]);
     expect(loadCrypto).not.toHaveBeenCalled();
     expect(rn.AppRegistry.getAppKeys()).toContain('Sidelong');
@@ -78,17 +80,86 @@ test('opened, the app renders each tab with its native components, and reveals i
     app.unmount();
 });
 
-test('with the guard on and untouched, no timer or sensor is left running', async () => {
-    const { sensor } = await coldStart(tileTap);
-    expect([jest.getTimerCount(), sensor.runningAt]).toEqual([0, null]);
+test('with the guard on and untouched, no timer, alarm or sensor is left running', async () => {
+    const { sensor, shell } = await coldStart(tileTap);
+    expect([jest.getTimerCount(), shell.alarmIn, sensor.runningAt]).toEqual([0, null, null]);
 });
 
 test("a boot restores the guard, and the notification's Off ends it", async () => {
-    const { scene, notifee } = await coldStart(wake, { guard: { guardEnabled: true } });
-    expect(scene()).not.toBeNull();
+    const { scene, notifee, shell } = await coldStart(wake, guardOn);
+    expect([scene() !== null, shell.sticky]).toEqual([true, true]);
     notifee.inBackground({ type: 2, detail: { pressAction: notifee.shown.android.actions[0].pressAction } });
     await pass(1000);
-    expect([scene(), notifee.foreground, notifee.liveTasks]).toEqual([null, false, 0]);
+    expect([scene(), notifee.foreground, notifee.liveTasks, shell.sticky]).toEqual([null, false, 0, false]);
+});
+
+test('a restart that finds nothing wanted ends the restarts', async () => {
+    const { shell, notifee } = await coldStart(wake, {}, phone => (phone.shell.sticky = true));
+    expect([shell.sticky, shell.alarmIn, notifee.starts]).toEqual([false, null, 0]);
+});
+
+test('a restart that is refused its service covers, warns and keeps trying until Android gives way', async () => {
+    let refuses = true;
+    const { scene, shell, notifee } = await coldStart(wake, guardOn, phone => {
+        phone.shell.sticky = true;
+        Object.defineProperty(phone.notifee, 'refuses', { get: () => refuses, set() {} });
+    });
+    expect([scene() !== null, shell.sticky, shell.alarmIn > 0, notifee.ordinary.size]).toEqual([true, true, true, 1]);
+    refuses = false;
+    await pass(60_000);
+    expect([notifee.foreground, shell.alarmIn, notifee.ordinary.size]).toEqual([true, null, 0]);
+});
+
+test("after three crashes the restarts end, and the warning's Try again brings the service back", async () => {
+    const { shell, notifee } = await coldStart(wake, guardOn, phone => {
+        phone.shell.sticky = true;
+        phone.shell.crashTimes = [1000, 20_000, 40_000].map(ago => Date.now() - ago);
+    });
+    expect([shell.sticky, notifee.foreground]).toEqual([false, false]);
+    const [warning] = notifee.ordinary.values();
+    const { pressAction } = warning.android.actions.find(({ title }) => title === 'Try again');
+    notifee.refuses = false;
+    notifee.inBackground({ type: 2, detail: { pressAction } });
+    await pass(3000);
+    expect([shell.sticky, notifee.foreground, notifee.ordinary.size]).toEqual([true, true, 0]);
+});
+
+test('a service that Android has stopped is started again', async () => {
+    const { shell, notifee } = await coldStart(wake, guardOn);
+    shell.change({ serviceRunning: true });
+    notifee.stopBySystem();
+    shell.sticky = false;
+    shell.change({ serviceRunning: false });
+    await pass(3000);
+    expect([notifee.foreground, notifee.crashed, shell.sticky]).toEqual([true, false, true]);
+});
+
+test('a cold tap on the Panic Dim tile starts the panic and closes the shade', async () => {
+    const { scene, native } = await coldStart(tileTap, panicTile);
+    expect(scene().panic).not.toBeNull();
+    expect(native.SidelongPhone.closeShade).toHaveBeenCalledTimes(1);
+});
+
+describe('with the process dead, the launcher shortcut', () => {
+    const tap = command => ({ type: 'command', command });
+
+    test('Guard on covers the screen, and Reading window gives the cover its band', async () => {
+        expect((await coldStart(tap('on'))).scene()).toMatchObject({ band: null });
+        expect((await coldStart(tap('readingWindow'))).scene()).toMatchObject({ band: expect.anything() });
+    });
+
+    test('Pause lifts the cover and opens nothing', async () => {
+        const { scene, native } = await coldStart(tap('pause'), guardOn);
+        expect(scene()).toBeNull();
+        expect(native.SidelongPhone.openApp).not.toHaveBeenCalled();
+    });
+
+    test('Pause opens a locked Sidelong while its Activity is still in front, and the cover stays', async () => {
+        const { scene, native } = await coldStart(tap('pause'), guardOn, withPin);
+        const firstCall = method => native.SidelongPhone[method].mock.invocationCallOrder[0];
+        expect(firstCall('openApp')).toBeLessThan(firstCall('settle'));
+        expect(scene()).not.toBeNull();
+    });
 });
 
 test('with no Activity, a trigger alone gets its service, and a tilt then covers the screen', async () => {

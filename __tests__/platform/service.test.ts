@@ -1,28 +1,11 @@
-import { newPorts, pass } from './support';
+import { pass } from './support';
+import { newService, notice, outcome } from './support/service';
 
-const [DISMISSED, PRESS, ACTION_PRESS, DELIVERED] = [0, 1, 2, 3];
-const notice = (title = 'On', actions = []) => ({ title, body: 'Dim', actions });
-const pressed = (id, type = ACTION_PRESS) => ({ type, detail: { pressAction: { id } } });
-
-let notifee, shell, native, service, handle;
+let notifee, shell, native, service;
 
 beforeEach(() => {
-    const made = newPorts();
-    ({ notifee, shell, native } = made);
-    service = made.ports.service;
-    handle = jest.fn(async () => {});
-    service.onAction(handle);
+    ({ notifee, shell, native, service } = newService());
 });
-
-/** Lets every delay run out, and returns how the call ended. */
-async function outcome(call) {
-    const ended = call.then(
-        () => 'done',
-        error => error.message,
-    );
-    await pass(20_000);
-    return ended;
-}
 
 describe('starting', () => {
     test('resolves only once the runner has been called, and leaves no timer', async () => {
@@ -44,7 +27,7 @@ describe('starting', () => {
     test('takes over a service that outlived a reload of the JavaScript', async () => {
         // Its runner belongs to the runtime that has gone, so this one is never called.
         notifee.runnerDelay = 3_600_000;
-        await outcome(notifee.module.displayNotification({ id: 'guard' }));
+        await outcome(notifee.module.displayNotification({ id: 'guard', android: { asForegroundService: true } }));
         expect(await outcome(service.run(notice()))).toBe('done');
         expect(notifee).toMatchObject({ starts: 1, foreground: true, shown: { title: 'On' } });
         await outcome(service.stop());
@@ -55,7 +38,7 @@ describe('starting', () => {
         notifee.refuses = true;
         setTimeout(() => (notifee.refuses = false), 100);
         expect(await outcome(service.run(notice()))).toBe('done');
-        expect(native.SidelongService.openFoothold).not.toHaveBeenCalled();
+        expect(native.SidelongService.openInvisibleActivity).not.toHaveBeenCalled();
     });
 
     test('user report: Trail-Sense: a start refused after a tile tap goes through a brief activity', async () => {
@@ -112,63 +95,44 @@ describe('stopping', () => {
     });
 });
 
-describe('the notification', () => {
-    test('stays, alerts once, and opens the app only from the actions that need it', async () => {
-        const actions = [
-            { command: 'off', label: 'Off', opensApp: true },
-            { command: 'resume', label: 'Resume', opensApp: false },
-        ];
-        await outcome(service.run(notice('On', actions)));
-        const { android } = notifee.shown;
-        expect(android).toMatchObject({ ongoing: true, autoCancel: false, onlyAlertOnce: true });
-        expect(android.foregroundServiceTypes).toBeUndefined();
-        expect(android.pressAction.launchActivity).toBe('default');
-        expect(android.actions.map(action => action.pressAction)).toEqual([
-            { id: 'off', launchActivity: 'default' },
-            { id: 'resume' },
-        ]);
+describe('the sticky service', () => {
+    test("starts once Notifee's has, and the notification that they share ends up with the engine's words", async () => {
+        const running = service.run(notice());
+        await pass(499);
+        expect(shell.sticky).toBe(false);
+        await outcome(running);
+        expect([shell.sticky, notifee.shown.title]).toEqual([true, 'On']);
     });
 
-    test('text stays text, though Notifee renders HTML', async () => {
-        const actions = [{ command: 'off', label: '<i>', opensApp: false }];
-        await outcome(service.run({ title: '<b>Bank</b>', body: 'Q&amp;A', actions }));
-        expect(notifee.shown).toMatchObject({
-            title: '&#60;b&#62;Bank&#60;/b&#62;',
-            body: 'Q&#38;amp;A',
-            android: { actions: [{ title: '&#60;i&#62;' }] },
-        });
-    });
-
-    test('an action arrives whether or not the app is in front', async () => {
-        await notifee.inBackground(pressed('off'));
-        notifee.inForeground(pressed('pause'));
-        expect(handle.mock.calls).toEqual([['off'], ['pause']]);
-    });
-
-    test('other events and unknown actions send no command', async () => {
-        await notifee.inBackground({ type: DELIVERED, detail: {} });
-        await notifee.inBackground(pressed('off', PRESS));
-        await notifee.inBackground(pressed('reset'));
-        expect(handle).not.toHaveBeenCalled();
-    });
-
-    test('a failing handler is logged, and its headless task still finishes', async () => {
-        handle.mockRejectedValue(new Error('Broken handler'));
-        await expect(notifee.inBackground(pressed('off'))).resolves.toBeUndefined();
-        expect(native.SidelongPhone.log).toHaveBeenCalledWith(expect.stringContaining('Broken handler'));
-    });
-
-    test('swiped away, it comes back and sends no Off', async () => {
+    test("stops before Notifee's, which can then take the notification away", async () => {
         await outcome(service.run(notice()));
-        notifee.shown = null;
-        await outcome(notifee.inBackground({ type: DISMISSED, detail: {} }));
-        expect(notifee.shown.title).toBe('On');
-        expect(handle).not.toHaveBeenCalled();
+        let notifeeWasUp;
+        native.SidelongService.stopSticky.mockImplementationOnce(async () => (notifeeWasUp = notifee.liveTasks === 1));
+        await outcome(service.stop());
+        expect([notifeeWasUp, notifee.foreground]).toEqual([true, false]);
     });
 
-    test('a swipe that crosses with a stop does not start the service again', async () => {
-        await outcome(service.run(notice()));
-        await outcome(Promise.all([service.stop(), notifee.inBackground({ type: DISMISSED, detail: {} })]));
-        expect(notifee).toMatchObject({ foreground: false, starts: 1 });
+    test('is stopped even when an earlier process started it', async () => {
+        shell.sticky = true;
+        await outcome(service.stop());
+        expect(shell.sticky).toBe(false);
+    });
+
+    test.each([
+        ['refused', { refuses: true }],
+        ['never confirmed', { runnerDelay: 8000 }],
+    ])('outlasts a start that is %s', async (_, fault) => {
+        shell.sticky = true;
+        Object.assign(notifee, fault);
+        expect(await outcome(service.run(notice()))).not.toBe('done');
+        expect(shell.sticky).toBe(true);
+    });
+
+    test("when it cannot start, the run fails but keeps Notifee's service, and the next run starts it", async () => {
+        native.SidelongService.startSticky.mockRejectedValueOnce(new Error('Not allowed'));
+        expect(await outcome(service.run(notice()))).toBe('Not allowed');
+        expect(notifee.foreground).toBe(true);
+        expect(await outcome(service.run(notice()))).toBe('done');
+        expect([shell.sticky, notifee.starts]).toEqual([true, 1]);
     });
 });

@@ -45,6 +45,15 @@ describe('the clock', () => {
         expect([clock.now(), clock.wall()]).toEqual([before, 0]);
     });
 
+    test('its alarm is set, replaced and removed', () => {
+        const { ports, shell } = newPorts();
+        const after = inMs => {
+            ports.clock.setAlarm(inMs);
+            return shell.alarmIn;
+        };
+        expect([20_000, 0, null].map(after)).toEqual([20_000, 0, null]);
+    });
+
     test('a delay never runs early, and one that throws does not stop the next', async () => {
         const { ports, native } = newPorts();
         const run = jest.fn();
@@ -77,11 +86,13 @@ test.each([
     [30, null, true, 'granted'],
     [30, null, false, 'blocked'],
 ])('on API %d, the answer %s with canPost %s makes a request %s', async (apiLevel, answer, canPost, result) => {
-    const { ports, shell, permissions } = newPorts({ apiLevel });
+    const { ports, shell, permissions, native } = newPorts({ apiLevel });
     permissions.requestPermission.mockResolvedValue(answer);
     shell.change({ canPost });
     expect(await ports.phone.requestPost()).toBe(result);
     expect(permissions.requestPermission).toHaveBeenCalledTimes(answer ? 1 : 0);
+    expect(native.SidelongPhone.openPage).not.toHaveBeenCalled();
+    expect(native.SidelongPhone.openNotificationSettings).not.toHaveBeenCalled();
 });
 
 test('a Scene crosses as JSON, with each tile as text of its own', async () => {
@@ -97,10 +108,40 @@ test('a Scene crosses as JSON, with each tile as text of its own', async () => {
 
 test('replacements and faces reach Kotlin in the order of their specs', async () => {
     const { ports, native } = newPorts();
-    await ports.gate.post({ packageName: 'org.mail', key: 'key', title: 'New', slot: 3 });
-    await ports.shortcuts.publish({ opensApp: false, detail: 'On', label: 'Dim', active: true });
-    expect(native.SidelongNotifications.post).toHaveBeenCalledWith(3, 'New', 'key', 'org.mail');
-    expect(native.SidelongShortcuts.publish).toHaveBeenCalledWith(true, 'Dim', 'On', false);
+    await ports.gate.post({ packageName: 'org.mail', key: 'key', title: 'New', slot: '*' });
+    await ports.shortcuts.publish({ opensApp: false, command: 'retry', detail: 'On', label: 'Dim', active: true });
+    expect(native.SidelongNotifications.post).toHaveBeenCalledWith('*', 'New', 'key', 'org.mail');
+    expect(native.SidelongShortcuts.publish).toHaveBeenCalledWith(true, 'Dim', 'On', 'retry', false);
+});
+
+test('Kotlin is told to look at the shade again only when a summary is among those to cancel', async () => {
+    const { ports, native } = newPorts();
+    const child = { key: 'a', summary: false };
+    await ports.gate.cancel([child]);
+    await ports.gate.cancel([child, { key: 'b', summary: true }]);
+    expect(native.SidelongNotifications.cancel.mock.calls).toEqual([
+        [['a'], false],
+        [['a', 'b'], true],
+    ]);
+});
+
+test.each([
+    ['phone', 'openPage', 'Phone', ['battery']],
+    ['phone', 'openNotificationSettings', 'Phone', ['org.mail']],
+    ['phone', 'openApp', 'Phone', []],
+    ['phone', 'closeShade', 'Phone', []],
+    ['phone', 'setAppDark', 'Phone', [true]],
+    ['phone', 'setAppPrivate', 'Phone', [true]],
+    ['phone', 'haptic', 'Phone', []],
+    ['overlay', 'repeatTouch', 'Overlay', []],
+    ['fullCover', 'watchFrontWindow', 'Overlay', [true]],
+    ['fullCover', 'watchSignsOfLife', 'Overlay', [['org.bank']]],
+    ['gate', 'watch', 'Notifications', [false]],
+    ['gate', 'rebind', 'Notifications', []],
+])('%s.%s reaches the Kotlin method of that name', async (port, method, module, args) => {
+    const { ports, native } = newPorts();
+    await ports[port][method](...args);
+    expect(native[`Sidelong${module}`][method].mock.calls).toEqual([args]);
 });
 
 test('each kind of shortcut has its own request', async () => {

@@ -39,6 +39,7 @@ export function notifeeStandIn({ AppRegistry, DeviceEventEmitter }) {
         foreground: false,
         crashed: false,
         shown: null,
+        ordinary: new Map(),
         starts: 0,
         liveTasks: 0,
         stopBySystem: takeDown,
@@ -48,11 +49,16 @@ export function notifeeStandIn({ AppRegistry, DeviceEventEmitter }) {
             addListener() {},
             removeListeners() {},
             async displayNotification(notification) {
+                if (!notification.android.asForegroundService) {
+                    notifee.ordinary.set(notification.id, notification);
+                    return;
+                }
                 if (notifee.refuses) {
                     throw new Error('startForegroundService() not allowed');
                 }
                 setTimeout(onStartCommand, 0, notification);
             },
+            cancelAllNotificationsWithIds: async ids => ids.forEach(id => notifee.ordinary.delete(id)),
             stopForegroundService: jest.fn(async () => {
                 setTimeout(() => (currentId = null));
                 setTimeout(takeDown, 200);
