@@ -37,7 +37,7 @@ export function createModules(context: Context) {
     const reconciler = createReconciler(context, [tilt, shake]);
     const recovery = createRecovery(context, { outputs: reconciler.retry, filter: filter.refresh });
     const lock = createLock(context);
-    const commands = createCommandRunner(context, { intent, panic, tilt, schedule, recovery }, lock.hold);
+    const commands = createCommandRunner(context, { intent, panic, tilt, schedule, recovery }, lock);
     const handle = createHandle(context, commands.send);
 
     return {

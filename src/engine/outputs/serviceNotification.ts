@@ -3,7 +3,7 @@ import { hasPrivateApps } from '../inputs/appRules';
 import { fullCoverExpected } from '../inputs/fullCover';
 import { hasSchedule } from '../inputs/schedule';
 import type { ServiceNotice } from '../ports';
-import { type Command, COMMANDS, needsUnlock } from '../protection/commands';
+import { type Command, COMMANDS, opensLockScreen } from '../protection/commands';
 import { featuresInUse, isRetried, type Obstacle } from '../protection/obstacles';
 import { resolve } from '../protection/resolve';
 import type { State } from '../state';
@@ -60,7 +60,7 @@ function describe(state: State, obstacles: Obstacle[]): ServiceNotice {
         commands.includes(command) && (command !== 'retry' || obstacles.some(isRetried));
     const actions = OFFERED.filter(offers)
         .slice(0, MAX_ACTIONS)
-        .map(command => ({ command, label: COMMANDS[command].label, opensApp: needsUnlock(state, command) }));
+        .map(command => ({ command, label: COMMANDS[command].label, opensApp: opensLockScreen(state, command) }));
 
     const { title, body } = coverWords(state);
     const [worst, ...others] = obstacles;

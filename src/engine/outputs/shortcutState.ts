@@ -1,6 +1,6 @@
 import { OBSTACLES, REASONS, STATE_NAMES, TOOL_NAMES } from '../../constants/shell';
 import type { ShortcutFace } from '../ports';
-import { COMMANDS, needsUnlock } from '../protection/commands';
+import { COMMANDS, opensLockScreen } from '../protection/commands';
 import { isRetried } from '../protection/obstacles';
 import { includesTool } from '../protection/profile';
 import { resolve } from '../protection/resolve';
@@ -26,6 +26,6 @@ export function shortcutFace(state: State): ShortcutFace {
     const detail = trouble ?? (on ? (REASONS[shown.reason].short ?? STATE_NAMES.on) : STATE_NAMES.off);
     // Only the release gesture ends a panic.
     return active && tool !== 'panicDim'
-        ? { ...unlit, active, detail, command: 'shortcutOff', opensApp: needsUnlock(state, 'off') }
+        ? { ...unlit, active, detail, command: 'shortcutOff', opensApp: opensLockScreen(state, 'off') }
         : { ...unlit, active, detail };
 }

@@ -5,11 +5,14 @@ import { resolve } from './resolve';
 /** A command carried out later than this would be a surprise. */
 const WAIT_MS = 60_000;
 
-/** Has the user unlock Sidelong, and then calls `run`. */
-type Hold = (command: Command, run: () => void) => void;
+interface Lock {
+    /** Has the user unlock Sidelong, and then calls `run`. */
+    hold(command: Command, run: () => void): void;
+    actions: { dropPending(): void };
+}
 
 /** The one path that every command takes: wait for its settings, check that it applies, pass the lock, act. */
-export function createCommandRunner({ get, watch, storage, deadlines, ports }: Context, targets: Targets, hold: Hold) {
+export function createCommandRunner({ get, watch, storage, deadlines, ports }: Context, targets: Targets, lock: Lock) {
     const expiry = deadlines.alarm();
     let waiting: Command | null = null;
 
@@ -25,7 +28,7 @@ export function createCommandRunner({ get, watch, storage, deadlines, ports }: C
             waiting = command;
         } else if (applies && needsUnlock(state, command)) {
             targets.intent.closeControls();
-            hold(command, () => resolve(get()).panicking || run());
+            lock.hold(command, () => resolve(get()).panicking || run());
         } else if (applies) {
             run();
         }
@@ -53,7 +56,9 @@ export function createCommandRunner({ get, watch, storage, deadlines, ports }: C
 
     return {
         send(command: Command) {
+            // The newest command replaces any that still waits.
             takeWaiting();
+            lock.actions.dropPending();
             expiry.clear();
             attempt(command);
             if (waiting) {

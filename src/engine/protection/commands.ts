@@ -259,3 +259,6 @@ export const COMMANDS: Record<Command, Definition> = {
 export const COMMAND_IDS = Object.keys(COMMANDS) as Command[];
 
 export const needsUnlock = (state: State, command: Command) => state.lock.locked && COMMANDS[command].lowers === true;
+
+/** While the Keystore has yet to answer, a command waits for it, but opens the app only if a PIN is expected. */
+export const opensLockScreen = (state: State, command: Command) => state.lock.hasPin && needsUnlock(state, command);
