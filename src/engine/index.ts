@@ -11,9 +11,9 @@ export function startEngine(ports: Ports) {
     const dispatch = createDispatch(context, modules);
 
     // Protection waits for the settings alone. Until the Keystore answers, the app counts as locked.
-    const settingsRead = context.storage.load();
-    modules.lock.load(settingsRead).catch(context.report);
-    const started = settingsRead
+    modules.lock.load().catch(context.report);
+    const started = context.storage
+        .load()
         .then(() => {
             // Queued events are handled before the first reconcile, so a cold Off never flashes the guard.
             context.writerOf('launch')({ ready: true });

@@ -39,7 +39,7 @@ export function HomeScreen() {
             <ObstacleNotices />
             <DamageNotice />
             {running && <PermissionNotice permission="post" reason={HOME.cannotPost} />}
-            <Preview focus="guard" />
+            <Preview />
             <Card>
                 <LinkRow icon={ScanLine} title={COVER.title} detail={cover} onPress={() => navigate('Cover')} />
             </Card>
