@@ -1,51 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
-import { RADIUS, themed } from '../theme';
 import { Dialog } from './Dialog';
-import { Row } from './Row';
-import type { ChoiceProps } from './Segmented';
-import { Touchable } from './Touchable';
+import { RadioRows, type RadioRowsProps } from './RadioRows';
 
-interface ChoiceDialogProps<Option extends string> extends ChoiceProps<Option>, PropsWithChildren {
-    details: Partial<Record<Option, string>>;
+interface ChoiceDialogProps<Option extends string> extends RadioRowsProps<Option>, PropsWithChildren {
     /** The caller closes it, because a choice can be refused. */
     staysOpen?: boolean;
 }
 
 /** Picks one option, and closes. */
 export function ChoiceDialog<Option extends string>(props: ChoiceDialogProps<Option>) {
-    const { label, options, names, details, value, staysOpen, onChange, children } = props;
-    const styles = useStyles();
+    const { staysOpen, onChange, children, ...choice } = props;
     const navigation = useNavigation();
+    function choose(option: Option) {
+        if (!staysOpen) {
+            navigation.goBack();
+        }
+        onChange(option);
+    }
     return (
-        <Dialog title={label}>
+        <Dialog title={choice.label}>
             {children}
-            <View role="radiogroup" aria-label={label}>
-                {options.map(option => (
-                    <Touchable
-                        key={option}
-                        role="radio"
-                        label={names[option]}
-                        accessibilityHint={details[option]}
-                        aria-checked={option === value}
-                        onPress={() => {
-                            if (!staysOpen) {
-                                navigation.goBack();
-                            }
-                            onChange(option);
-                        }}>
-                        <Row title={names[option]} detail={details[option]}>
-                            <View style={[styles.ring, option === value && styles.chosen]} />
-                        </Row>
-                    </Touchable>
-                ))}
-            </View>
+            <RadioRows {...choice} onChange={choose} />
         </Dialog>
     );
 }
-
-const useStyles = themed(palette => ({
-    ring: { width: 22, height: 22, borderWidth: 2, borderRadius: RADIUS.round, borderColor: palette.quiet },
-    chosen: { borderWidth: 7, borderColor: palette.brand },
-}));
