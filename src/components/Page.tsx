@@ -12,7 +12,10 @@ interface ColumnProps extends PropsWithChildren {
 /** Content within the page's margins, which scrolls when it does not fit. */
 export function Column({ style, children }: ColumnProps) {
     return (
-        <ScrollView style={styles.fill} contentContainerStyle={[styles.column, style]}>
+        <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.fill}
+            contentContainerStyle={[styles.column, style]}>
             {children}
         </ScrollView>
     );

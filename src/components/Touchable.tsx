@@ -5,6 +5,8 @@ import { useShown } from '../context/shown';
 import { useEngine } from '../hooks/useEngine';
 import { TARGET } from '../theme';
 
+const TICKING: Role[] = ['switch', 'radio', 'checkbox'];
+
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
     role: Role;
     label: string;
@@ -18,7 +20,7 @@ export function Touchable({ label, style, onPress, ...rest }: TouchableProps) {
     const shown = useShown();
     const fail = useContext(ScreenErrorContext);
     function press() {
-        if (rest.role === 'switch' || rest.role === 'radio') {
+        if (TICKING.includes(rest.role)) {
             engine.haptic();
         }
         try {

@@ -1,13 +1,32 @@
-import { useEffect } from 'react';
+import type { InitialState } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { useEngine, useEngineState } from '../hooks/useEngine';
 import { ErrorBoundary } from '../screens/error/ErrorBoundary';
 import { LockScreen } from '../screens/lock/LockScreen';
 import { Navigation } from './Navigation';
 
-/** The lock stands in place of the navigator, not on it, so no transition or Back can show what is behind. */
-export function Gate() {
+/** The lock stands in place of the navigator, not on it, so no transition, Back or error can show what is behind. */
+function LockOrScreens() {
     const engine = useEngine();
     const locked = useEngineState(state => state.lock.locked);
+    const unfinished = useRef<InitialState>(undefined);
+
+    function onError(error: unknown) {
+        // Trying again must not lead straight back to a screen that cannot be drawn.
+        unfinished.current = undefined;
+        engine.settings.adjust('app', { lastTab: 'Home' });
+        engine.report(error);
+    }
+
+    return (
+        <ErrorBoundary key={String(locked)} onError={onError}>
+            {locked ? <LockScreen /> : <Navigation unfinished={unfinished} />}
+        </ErrorBoundary>
+    );
+}
+
+export function Gate() {
+    const engine = useEngine();
     const visits = useEngineState(state => state.screens.visits);
     const homeRequests = useEngineState(state => state.intent.homeRequests);
 
@@ -17,9 +36,5 @@ export function Gate() {
     }, [engine, visits]);
 
     // A new navigator opens at the last tab, which each request for Home has just set.
-    return (
-        <ErrorBoundary key={locked ? 'lock' : homeRequests} report={engine.report}>
-            {locked ? <LockScreen /> : <Navigation />}
-        </ErrorBoundary>
-    );
+    return <LockOrScreens key={homeRequests} />;
 }

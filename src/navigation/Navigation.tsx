@@ -1,6 +1,13 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+    DarkTheme,
+    DefaultTheme,
+    type InitialState,
+    NavigationContainer,
+    type NavigationState,
+    useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, useCallback, useContext, useMemo } from 'react';
+import { memo, type RefObject, useCallback, useContext, useMemo } from 'react';
 import { useReducedMotion } from '../context/motion';
 import { trackShown } from '../context/shown';
 import { useBack } from '../hooks/useBack';
@@ -16,10 +23,13 @@ import { ModeDialog } from '../screens/home/ModeDialog';
 import { PinScreen } from '../screens/lock/PinScreen';
 import { FilterConsentDialog } from '../screens/notifications/FilterConsentDialog';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { DeleteRangeDialog, DiscardRangeDialog } from '../screens/schedule/dialogs';
+import { RangeScreen } from '../screens/schedule/RangeScreen';
+import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import { AppearanceDialog, ResetDialog, ShortcutToolDialog } from '../screens/settings/dialogs';
 import { ShortcutsScreen } from '../screens/settings/ShortcutsScreen';
 import { PALETTES, SchemeContext } from '../theme';
-import type { Routes } from './routes';
+import { RESUMED, type Routes } from './routes';
 import { Tabs } from './Tabs';
 
 const { Navigator, Group, Screen } = createNativeStackNavigator<Routes>();
@@ -32,8 +42,20 @@ function useNavigationTheme() {
     }, [scheme]);
 }
 
+/** The stack as far as a screen with unfinished work, if it has one. */
+function unfinishedPart(state: NavigationState | undefined): InitialState | undefined {
+    const routes = state?.routes ?? [];
+    const kept = routes.slice(0, routes.findIndex(({ name }) => RESUMED.includes(name)) + 1);
+    return kept.length > 0 ? { routes: kept } : undefined;
+}
+
+interface NavigationProps {
+    /** Where it opens, and where it notes the place to open at next time. */
+    unfinished: RefObject<InitialState | undefined>;
+}
+
 /** Everything behind the lock. */
-export const Navigation = memo(() => {
+export const Navigation = memo(({ unfinished }: NavigationProps) => {
     const container = useNavigationContainerRef<Routes>();
     const still = useReducedMotion();
     // Settings that cannot be read may well belong to someone who has been through onboarding.
@@ -53,7 +75,12 @@ export const Navigation = memo(() => {
     );
 
     return (
-        <NavigationContainer ref={container} theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
+        <NavigationContainer
+            ref={container}
+            initialState={unfinished.current}
+            onStateChange={state => (unfinished.current = unfinishedPart(state))}
+            theme={useNavigationTheme()}
+            documentTitle={{ enabled: false }}>
             <Navigator
                 screenLayout={trackShown}
                 screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}>
@@ -64,6 +91,8 @@ export const Navigation = memo(() => {
                         <Screen name="Cover" component={CoverScreen} />
                         <Screen name="FullCover" component={FullCoverScreen} />
                         <Screen name="PrivateApps" component={PrivateAppsScreen} />
+                        <Screen name="Schedule" component={ScheduleScreen} />
+                        <Screen name="Range" component={RangeScreen} />
                         <Screen name="SideCheck" component={SideCheckScreen} />
                         <Screen name="Pin" component={PinScreen} />
                         <Screen name="Shortcuts" component={ShortcutsScreen} />
@@ -73,6 +102,8 @@ export const Navigation = memo(() => {
                             <Screen name="Mode" component={ModeDialog} />
                             <Screen name="AppRule" component={AppRuleDialog} />
                             <Screen name="ClearRules" component={ClearRulesDialog} />
+                            <Screen name="DeleteRange" component={DeleteRangeDialog} />
+                            <Screen name="DiscardRange" component={DiscardRangeDialog} />
                             <Screen name="FilterConsent" component={FilterConsentDialog} />
                             <Screen name="ShortcutTool" component={ShortcutToolDialog} />
                             <Screen name="Appearance" component={AppearanceDialog} />

@@ -3,7 +3,7 @@ import { ScreenErrorContext } from '../../context/screenError';
 import { ErrorScreen } from './ErrorScreen';
 
 interface ErrorBoundaryProps extends PropsWithChildren {
-    report: (error: unknown) => void;
+    onError: (error: unknown) => void;
 }
 
 /** An uncaught error would end the process, and the cover with it. Trying again mounts the screens afresh. */
@@ -13,11 +13,11 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps> {
     static getDerivedStateFromError = () => ({ failed: true });
 
     componentDidCatch(error: unknown) {
-        this.props.report(error);
+        this.props.onError(error);
     }
 
     fail = (error: unknown) => {
-        this.props.report(error);
+        this.props.onError(error);
         this.setState({ failed: true });
     };
 

@@ -1,0 +1,33 @@
+import { Caption, Card } from '../../components/Card';
+import { Briefcase, TrainFront } from '../../components/icons';
+import { LinkRow } from '../../components/Row';
+import { listed } from '../../constants/common';
+import { PRESETS, SCHEDULE } from '../../constants/schedule';
+import { useEngine } from '../../hooks/useEngine';
+import { spanWords, use24Hour } from './words';
+
+const OFFERED = [
+    { ...PRESETS.commute, icon: TrainFront },
+    { ...PRESETS.work, icon: Briefcase },
+];
+
+/** One tap fills an empty schedule with ranges to adjust. */
+export function Presets() {
+    const { schedule } = useEngine();
+    const uses24Hour = use24Hour();
+    return (
+        <>
+            <Caption>{SCHEDULE.presets}</Caption>
+            <Card>
+                {OFFERED.map(({ ranges, ...row }) => (
+                    <LinkRow
+                        key={row.title}
+                        {...row}
+                        detail={SCHEDULE.preset(listed(ranges.map(range => spanWords(range, uses24Hour))))}
+                        onPress={() => ranges.forEach(range => schedule.save(range))}
+                    />
+                ))}
+            </Card>
+        </>
+    );
+}
