@@ -24,7 +24,7 @@ export const HOME = {
         pattern: 'Marks that break up text',
         both: 'The pattern on top of the dim',
     } satisfies Record<Mode, string>,
-    eased: 'Eased in Sidelong, full strength in other apps',
+    eased: 'Your screen is guarded, more lightly in here',
     pause: 'Pause for 2 minutes',
     pauseDetail: 'For screenshots, and for apps that ignore taps under a cover.',
     resumesIn: (seconds: number) =>
@@ -36,7 +36,6 @@ export const HOME = {
         action: 'Open Dim',
     },
     battery: 'Open battery settings',
-    accessibility: 'Open Accessibility',
     damaged: {
         body: (names: DocumentName[]) => `Set these again: ${listed(names.flatMap(name => DOCUMENTS[name] ?? []))}.`,
         allowList: 'No notification is hidden until you have.',

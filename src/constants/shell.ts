@@ -125,7 +125,7 @@ export const OBSTACLES: Record<Obstacle, { title: string; body: string; short: s
     },
     battery: {
         title: 'Battery use is restricted',
-        body: 'Outside Sidelong the triggers get no readings, and Android may end the cover. Choose Optimised or Unrestricted.',
+        body: 'Outside Sidelong the triggers get no readings, and Android may end the cover. In App info, open Battery and choose Optimised or Unrestricted.',
         short: 'Battery restricted',
     },
     damaged: {

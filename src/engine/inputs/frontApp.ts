@@ -37,6 +37,7 @@ export const UNKNOWN_FRONT: FrontApp = { app: null, others: [], inDoubt: [] };
 /** What is known of one app's stay in front. */
 interface Stay {
     app: string | null;
+    kind: FrontWindow['kind'];
     since: number;
     /** The app before it, for `LATE_MS`. */
     previous?: string | null;
@@ -77,7 +78,7 @@ export function createFrontApp({ get, writerOf, watch, deadlines, ports }: Conte
     function startAfresh() {
         transitionEnd.clear();
         lateEventsEnd.clear();
-        stay = { app: get().phone.app === 'visible' ? OWN_PACKAGE : null, since: 0, leaving: [] };
+        stay = { app: get().phone.app === 'visible' ? OWN_PACKAGE : null, kind: 'activity', since: 0, leaving: [] };
         update({});
     }
 
@@ -85,7 +86,7 @@ export function createFrontApp({ get, writerOf, watch, deadlines, ports }: Conte
         const since = ports.clock.now();
         const leaving = named(stay.app, ...get().front.others);
         const beside = kind === 'activity' && app !== stay.beside ? stay.beside : undefined;
-        stay = { app, since, leaving, beside, previous: stay.app };
+        stay = { app, kind, since, leaving, beside, previous: stay.app };
         update({});
         lateEventsEnd.set(since + LATE_MS, () => update({ previous: null }));
         if (kind === 'recents') {
@@ -96,13 +97,19 @@ export function createFrontApp({ get, writerOf, watch, deadlines, ports }: Conte
         }
     }
 
-    function onApp(app: string, kind: FrontWindow['kind']) {
-        if (app === stay.app) {
+    function onApp(window: FrontWindow) {
+        const { packageName, kind } = window;
+        if (packageName === stay.app) {
             update({ rival: undefined, sheet: undefined });
-        } else if (app === stay.previous) {
-            update({ rival: { packageName: app, kind }, since: ports.clock.now() });
+        } else if (packageName !== stay.previous || stay.app === null) {
+            arrive(packageName, kind);
+        } else if (isPrivate(packageName)) {
+            // Of the two, a private app is taken to be in front.
+            const rival = { packageName: stay.app, kind: stay.kind };
+            arrive(packageName, kind);
+            update({ rival });
         } else {
-            arrive(app, kind);
+            update({ rival: window, since: ports.clock.now() });
         }
     }
 

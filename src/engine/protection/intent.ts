@@ -13,8 +13,8 @@ interface Place {
 
 /** What the user has asked for that is not stored, so that a new process starts with more cover and never less. */
 export interface Intent {
-    /** `until` is a `Clock.now` value. */
-    pause: (Place & { until: number }) | null;
+    /** `until` is a `Clock.now` value. `stillThere`: no other app has come to the front since it began. */
+    pause: (Place & { until: number; stillThere: boolean }) | null;
     /** Off was pressed in this private app. */
     lifted: Place | null;
     typing: boolean;
@@ -67,7 +67,10 @@ export function createIntent({ get, writerOf, watch, storage, deadlines, ports }
     );
     watch(
         ({ front }) => front.app,
-        (_, left) => get().intent.lifted?.app === left && write({ lifted: null }),
+        (_, left) => {
+            const { pause, lifted } = get().intent;
+            write({ pause: pause && { ...pause, stillThere: false }, lifted: lifted?.app === left ? null : lifted });
+        },
     );
     // An Off that needed the unlock is carried out in Sidelong. It waits for the return to its app until the relock.
     watch(
@@ -91,7 +94,7 @@ export function createIntent({ get, writerOf, watch, storage, deadlines, ports }
         },
         pause(app: string | null) {
             const until = ports.clock.now() + PAUSE_MS;
-            except({ pause: { app, until } });
+            except({ pause: { app, until, stillThere: true } });
             pauseEnd.set(until, () => write({ pause: null }));
         },
         setTyping: (typing: boolean) => write({ typing }),

@@ -19,6 +19,8 @@ export interface Profile {
     pattern: { patternId: PatternId; density: number; opacity: number } | null;
     shape: CoverShape;
     lowBacklight: boolean;
+    /** Lighter than in other apps, because Sidelong itself fills the screen. */
+    eased?: true;
 }
 
 export const MAXIMUM: Profile = { dim: MAX_COVER, tint: 'black', pattern: null, shape: 'whole', lowBacklight: true };
@@ -74,6 +76,7 @@ export function eased(profile: Profile, { total, marks }: { total: number; marks
         ...profile,
         dim,
         pattern: profile.pattern && opacity > 0 ? { ...profile.pattern, opacity } : null,
+        eased: true,
         shape: 'whole',
     };
 }

@@ -78,7 +78,7 @@ export function restingCover(state: State): Resting {
     const { front, intent } = state;
     if (inPrivateApp(state)) {
         const app = privateAppOnScreen(state);
-        if (intent.pause && [front.app, app].includes(intent.pause.app)) {
+        if (intent.pause && (intent.pause.stillThere || intent.pause.app === app)) {
             return bare('paused');
         }
         return intent.lifted?.app === front.app ? bare('liftedHere') : privateCover(state, app);

@@ -15,11 +15,13 @@ import { useProtection } from '../../hooks/useProtection';
 import { useStack } from '../../hooks/useStack';
 import { GuardCard } from './GuardCard';
 import { NothingShownNotice, ObstacleNotices, StopNotice } from './notices';
+import { ScheduleRow } from './ScheduleRow';
 import { StatusCard } from './StatusCard';
 
 export function HomeScreen() {
     const { navigate } = useStack();
     const reason = useProtection(({ shown }) => shown.reason);
+    const eased = useProtection(({ shown }) => shown.profile?.eased && reason === 'guard');
     const { running, cover } = useEngineState(state => ({
         running: state.outcome.serviceRunning,
         cover: COVER.summary(COVER.shapes[state.settings.cover.shape], countApps(state, 'always')),
@@ -27,7 +29,7 @@ export function HomeScreen() {
     return (
         <Page
             title={COMMON.appName}
-            subtitle={REASONS[reason].home}
+            subtitle={eased ? HOME.eased : REASONS[reason].home}
             lead={
                 <>
                     <StopNotice />
@@ -42,6 +44,7 @@ export function HomeScreen() {
             <Preview />
             <Card>
                 <LinkRow icon={ScanLine} title={COVER.title} detail={cover} onPress={() => navigate('Cover')} />
+                <ScheduleRow />
             </Card>
             <StatusCard />
         </Page>

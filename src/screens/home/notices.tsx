@@ -1,6 +1,6 @@
 import type { ButtonProps } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { PRIVATE_APPS } from '../../constants/cover';
+import { FULL_COVER, PRIVATE_APPS } from '../../constants/cover';
 import { HOME } from '../../constants/home';
 import { OBSTACLES, stopMessage } from '../../constants/shell';
 import { type Command, COMMANDS } from '../../engine/protection/commands';
@@ -45,7 +45,7 @@ export function ObstacleNotices() {
     const { navigate } = useStack();
     const remedies: Partial<Record<Obstacle, Action>> = {
         fullCoverOff: { label: PRIVATE_APPS.turnOn, onPress: () => navigate('FullCover') },
-        fullCoverDead: { label: HOME.accessibility, onPress: () => permissions.openPage('fullCover') },
+        fullCoverDead: { label: FULL_COVER.openPage, onPress: () => permissions.openPage('fullCover') },
         battery: { label: HOME.battery, onPress: () => permissions.openPage('battery') },
     };
     // The lost permission and damaged settings have notices of their own.
