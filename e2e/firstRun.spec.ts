@@ -18,6 +18,7 @@ test('a new user grants the permission, types under the guard and turns it off f
     await appButton(sim, 'Skip').click();
     await appButton(sim, 'Grant').click();
     await sim.prompt.getByRole('button', { name: 'Allow', exact: true }).click();
+    await appButton(sim, 'Next').click();
     await appButton(sim, 'Finish').click();
 
     await guardSwitch(sim).click();

@@ -1,8 +1,8 @@
 import { COMMON } from '../constants/common';
 import { PERMISSIONS, POST_BLOCKED, RESTRICTED } from '../constants/permissions';
-import { OWN_PACKAGE } from '../engine/apps/packages';
 import { isGranted, type Permission } from '../engine/inputs/permissions';
 import { useEngine, useEngineState } from '../hooks/useEngine';
+import { useGrant } from '../hooks/useGrant';
 import { Button } from './Button';
 import { Block, Card, Hint } from './Card';
 import { ExternalLink } from './icons';
@@ -19,10 +19,7 @@ export function RestrictedHelp({ permission }: RestrictedHelpProps) {
     if (!useEngineState(state => state.permissions.ungranted.includes(permission))) {
         return null;
     }
-    const { title, steps, action, onPress } =
-        permission === 'post'
-            ? { ...POST_BLOCKED, onPress: () => permissions.openNotificationSettings(OWN_PACKAGE) }
-            : { ...RESTRICTED, action: COMMON.appInfo, onPress: () => permissions.openPage('appInfo') };
+    const { title, steps } = permission === 'post' ? POST_BLOCKED : RESTRICTED;
     return (
         <Card>
             <Block>
@@ -31,7 +28,14 @@ export function RestrictedHelp({ permission }: RestrictedHelpProps) {
                 </Text>
                 <Hint>{steps}</Hint>
                 {permission === 'overlay' && <Hint>{RESTRICTED.lowMemory}</Hint>}
-                <Button kind="soft" icon={ExternalLink} label={action} onPress={onPress} />
+                {permission !== 'post' && (
+                    <Button
+                        kind="soft"
+                        icon={ExternalLink}
+                        label={COMMON.appInfo}
+                        onPress={() => permissions.openPage('appInfo')}
+                    />
+                )}
             </Block>
         </Card>
     );
@@ -45,16 +49,12 @@ interface PermissionNoticeProps {
 
 /** Asks for a permission for as long as it is missing. */
 export function PermissionNotice({ permission, reason }: PermissionNoticeProps) {
-    const { permissions } = useEngine();
+    const { words, action } = useGrant(permission);
     if (useEngineState(state => isGranted(state.phone, permission))) {
         return null;
     }
-    const words = PERMISSIONS[permission];
     return (
-        <Notice
-            title={words.title}
-            body={reason ?? `${words.reason} ${words.how}`}
-            actions={[{ label: COMMON.grant, onPress: () => permissions.request(permission) }]}>
+        <Notice title={PERMISSIONS[permission].title} body={reason ?? words} actions={[action]}>
             <RestrictedHelp permission={permission} />
         </Notice>
     );

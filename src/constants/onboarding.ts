@@ -15,6 +15,12 @@ export const ONBOARDING = {
                 'screen and some password screens can stay uncovered.',
         },
     },
+    tools: {
+        title: 'Pick your cover',
+        starts: 'Pick one, and the guard comes on as you finish. You can change it from Home.',
+        waits: 'It will be ready for when you let Sidelong draw over other apps.',
+        tile: 'On or off from any app',
+    },
     step: (step: number, of: number) => `Step ${step} of ${of}`,
     granted: 'Allowed',
     notGranted: 'Not allowed yet',

@@ -14,6 +14,7 @@ import { useBack } from '../hooks/useBack';
 import { useEngineState } from '../hooks/useEngine';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { LicencesScreen } from '../screens/about/LicencesScreen';
+import { AppCoverScreen } from '../screens/cover/AppCoverScreen';
 import { CoverScreen } from '../screens/cover/CoverScreen';
 import { AppRuleDialog, ClearRulesDialog } from '../screens/cover/dialogs';
 import { FullCoverScreen } from '../screens/cover/FullCoverScreen';
@@ -91,6 +92,7 @@ export const Navigation = memo(({ unfinished }: NavigationProps) => {
                         <Screen name="Cover" component={CoverScreen} />
                         <Screen name="FullCover" component={FullCoverScreen} />
                         <Screen name="PrivateApps" component={PrivateAppsScreen} />
+                        <Screen name="AppCover" component={AppCoverScreen} />
                         <Screen name="Schedule" component={ScheduleScreen} />
                         <Screen name="Range" component={RangeScreen} />
                         <Screen name="SideCheck" component={SideCheckScreen} />

@@ -5,11 +5,14 @@ import type { LockMethod, Tab, TimeRange } from '../storage/documents';
 
 export type TabRoutes = Record<Tab, undefined>;
 
+/** `picked`: the user has chosen a shape on the last step. */
+type OnboardingPlace = { step?: number; picked?: boolean };
+
 export type Routes = {
-    Onboarding: { step: number } | undefined;
+    Onboarding: OnboardingPlace | undefined;
     Tabs: NavigatorScreenParams<TabRoutes> | undefined;
     /** Onboarding again, from Settings. */
-    Tour: { step: number } | undefined;
+    Tour: OnboardingPlace | undefined;
     Cover: undefined;
     FullCover: undefined;
     PrivateApps: undefined;

@@ -5,24 +5,21 @@ import { Frame } from '../../components/Frame';
 import { ArrowLeft } from '../../components/icons';
 import { COMMON } from '../../constants/common';
 import { ONBOARDING } from '../../constants/onboarding';
-import { useEngine } from '../../hooks/useEngine';
+import { useGrant } from '../../hooks/useGrant';
 import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../navigation/routes';
 import { COLUMN_WIDTH, RADIUS, SPACE, themed } from '../../theme';
 import { CardStep, PermissionStep } from './steps';
+import { ToolsStep } from './ToolsStep';
 import { STEPS, useOnboarding } from './useOnboarding';
 
 const SWIPE = 48;
 
-export function OnboardingScreen({ route, navigation }: ScreenProps<'Onboarding' | 'Tour'>) {
+export function OnboardingScreen(props: ScreenProps<'Onboarding' | 'Tour'>) {
     const styles = useStyles();
-    const { permissions, settings } = useEngine();
     const { landscape } = useLayout();
-    const { index, card, permission, granted, last, next, previous, skip } = useOnboarding(() =>
-        route.name === 'Tour'
-            ? navigation.popTo('Tabs', { screen: 'Home' })
-            : settings.save('app', { onboardingDone: true, lastTab: 'Home' }),
-    );
+    const { index, card, permission, granted, last, tools, next, previous, skip } = useOnboarding(props);
+    const { action: grant } = useGrant(permission ?? 'overlay');
     const swipe = usePanGesture({
         runOnJS: true,
         activeOffsetX: [-SWIPE / 2, SWIPE / 2],
@@ -35,9 +32,7 @@ export function OnboardingScreen({ route, navigation }: ScreenProps<'Onboarding'
         },
     });
     const action =
-        permission && !granted
-            ? { label: COMMON.grant, onPress: () => permissions.request(permission) }
-            : { label: last ? ONBOARDING.finish : ONBOARDING.next, onPress: next };
+        permission && !granted ? grant : { label: last ? ONBOARDING.finish : ONBOARDING.next, onPress: next };
 
     return (
         <Frame>
@@ -49,6 +44,7 @@ export function OnboardingScreen({ route, navigation }: ScreenProps<'Onboarding'
                 <View collapsable={false} style={styles.fill}>
                     {card && <CardStep key={card} card={card} />}
                     {permission && <PermissionStep key={permission} permission={permission} granted={granted} />}
+                    {last && <ToolsStep {...tools} />}
                 </View>
             </GestureDetector>
             <View style={[styles.foot, landscape && styles.beside]}>

@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { ONBOARDING } from '../../constants/onboarding';
 import { PERMISSIONS } from '../../constants/permissions';
 import { useEngineState } from '../../hooks/useEngine';
+import { useGrant } from '../../hooks/useGrant';
 import { useLayout } from '../../hooks/useLayout';
 import { SPACE } from '../../theme';
 import { DRAWINGS, Illustration } from './Illustration';
@@ -21,12 +22,12 @@ function usePictureSize() {
 }
 
 interface StepProps extends PropsWithChildren {
-    picture: ReactNode;
+    picture?: ReactNode;
     title: string;
     body: string;
 }
 
-function Step({ picture, title, body, children }: StepProps) {
+export function Step({ picture, title, body, children }: StepProps) {
     const { landscape, cramped } = useLayout();
     return (
         <Column style={[styles.step, landscape && styles.beside]}>
@@ -62,14 +63,15 @@ interface PermissionStepProps {
 }
 
 export function PermissionStep({ permission, granted }: PermissionStepProps) {
-    const { title, reason, how } = PERMISSIONS[permission];
+    const { title, reason } = PERMISSIONS[permission];
     const needsHelp = useEngineState(state => state.permissions.ungranted.includes(permission));
+    const { words } = useGrant(permission);
     const size = usePictureSize() * (needsHelp ? 0.35 : 0.7);
     return (
         <Step
             picture={<Illustration size={size} tone={granted ? 'good' : 'brand'} glyph={GLYPHS[permission]} />}
             title={title}
-            body={granted ? reason : `${reason} ${how}`}>
+            body={granted ? reason : words}>
             <View style={styles.state}>
                 <Badge
                     tone={granted ? 'good' : 'caution'}
