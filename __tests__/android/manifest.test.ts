@@ -3,6 +3,7 @@ import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import appJson from '../../app.json';
 import { dependencies } from '../../package.json';
 import { captures, KOTLIN, MAIN, missing, read, readTree } from '../../scripts/android/project';
+import { COMMANDS } from '../../src/engine/protection/commands';
 
 const parser = new XMLParser({
     ignoreAttributes: false,
@@ -84,6 +85,40 @@ test("Notifee's service is special use, with its reason, so Android sets it no t
     });
 });
 
+test('the sticky service is special use too, and everything shares the one process', () => {
+    expect(component('StickyService')).toMatchObject({
+        foregroundServiceType: 'specialUse',
+        property: [{ name: 'android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE' }],
+    });
+    expect(components.filter(entry => 'process' in entry || 'stopWithTask' in entry)).toEqual([]);
+});
+
+test('every Activity, service and receiver class is declared', () => {
+    const kinds = /^class (\w+) : \w*(?:Activity|Service|Receiver|WidgetProvider)\(/gm;
+    const classes = Object.values(main).flatMap(text => captures(text, kinds));
+    expect(classes).toContain('StickyService');
+    expect(classes.filter(name => !component(`.${name}`))).toEqual([]);
+});
+
+test("launcher shortcuts send ordinary commands, under the commands' own labels, through a private Activity", () => {
+    expect(component('.MainActivity')['meta-data']).toEqual([
+        { name: 'android.app.shortcuts', resource: '@xml/shortcuts' },
+    ]);
+    const { shortcut: shortcuts } = rootOf(main['res/xml/shortcuts.xml']);
+    expect(shortcuts.map(({ intent }) => intent[0].action)).toEqual(['on', 'readingWindow', 'pause']);
+    for (const { intent, shortcutShortLabel, icon } of shortcuts) {
+        const [{ action, targetPackage, targetClass }] = intent;
+        const label = shortcutShortLabel.replace('@string/', '');
+        expect(main['res/values/strings.xml']).toContain(`"${label}">${COMMANDS[action].label}<`);
+        expect(main[`res/${icon.slice(1)}.xml`]).toContain('<adaptive-icon');
+        expect(read('android/app/build.gradle')).toContain(`applicationId = "${targetPackage}"`);
+        expect(component(targetClass.replace(targetPackage, ''))).toMatchObject({
+            exported: 'false',
+            taskAffinity: '',
+        });
+    }
+});
+
 test('Full cover cannot read the screen, claims to be no accessibility tool and asks for nothing more', () => {
     expect(rootOf(main['res/xml/full_cover_service.xml'])).toEqual({
         canRetrieveWindowContent: 'false',
@@ -123,6 +158,9 @@ test('the names that JavaScript and Android each spell out agree', () => {
     const [channel] = captures(notification, /channelId: '(\w+)'/g);
     const [icon] = captures(notification, /smallIcon: '(\w+)'/g);
     expect(main[`${KOTLIN}/notifications/Channels.kt`]).toContain(`GUARD = "${channel}"`);
+    const [id] = captures(notification, /SERVICE_ID = '(\w+)'/g);
+    expect(main[`${KOTLIN}/service/StickyService.kt`]).toContain(`NOTIFICATION_ID = "${id}".hashCode()`);
+    expect(main[`${KOTLIN}/service/RunningServices.kt`]).toContain(`"${component('.ForegroundService').name}"`);
     expect(Object.keys(main)).toContain(`res/drawable/${icon}.xml`);
     expect(main[`${KOTLIN}/MainActivity.kt`]).toContain(`getMainComponentName(): String = "${appJson.name}"`);
     expect(main['res/values/strings.xml']).toContain(`"app_name">${appJson.displayName}<`);

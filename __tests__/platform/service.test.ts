@@ -15,6 +15,7 @@ describe('starting', () => {
         expect(resolved).not.toHaveBeenCalled();
         await pass(1);
         expect(resolved).toHaveBeenCalled();
+        await pass(1);
         expect(jest.getTimerCount()).toBe(0);
     });
 

@@ -58,6 +58,6 @@ export function checkContract(main: Files): string[] {
             const words = types.filter(type => names.includes(type.name.text)).flatMap(wordsIn);
             return [...missing(words, spelled(file)).map(word => `${file} lacks "${word}"`), ...unknown(file, words)];
         }),
-        ...unknown('shortcuts/ShortcutFace.kt', COMMAND_IDS),
+        ...['shortcuts/ShortcutFace.kt', 'shortcuts/LockScreen.kt'].flatMap(file => unknown(file, COMMAND_IDS)),
     ];
 }
