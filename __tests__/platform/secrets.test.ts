@@ -70,9 +70,16 @@ describe('the quick methods', () => {
         expect(keychain.prompts).toEqual(['Confirm', 'Unlock'].map(title => ({ accessControl, title })));
     });
 
-    test('a method that the phone lacks is refused before anything is stored', async () => {
+    test('with the fingerprints removed, the biometric entry still opens and can be made anew', async () => {
+        await secrets.enrol('biometric', 'Confirm');
         keychain.biometry = null;
         expect(await secrets.availableMethods()).toEqual({ device: true, biometric: false });
+        expect(await secrets.authenticate('biometric', 'Unlock')).toBe('ok');
+        expect(await secrets.enrol('biometric', 'Confirm')).toBe('ok');
+    });
+
+    test('with no screen lock, a method is refused before anything is stored', async () => {
+        keychain.screenLock = false;
         expect(await secrets.enrol('biometric', 'Confirm')).toBe('unavailable');
         expect(keychain.entries.size).toBe(0);
     });

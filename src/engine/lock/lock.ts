@@ -37,6 +37,7 @@ export function createLock(context: Context) {
         storedPin.record(true);
         verifier.forgive();
         session.open();
+        prompt.giveUp();
     }
 
     async function storePin(pin: string) {
