@@ -1,5 +1,5 @@
 import type { Command, HandleMove, PhoneEvent, Touch } from '../../src/engine/events';
-import type { Controls, Scene } from '../../src/engine/outputs/scene/types';
+import type { Controls, Host, Scene } from '../../src/engine/outputs/scene/types';
 import type { OverlayController } from '../../src/engine/ports';
 import type { Device } from './device';
 import type { AppProcess } from './process';
@@ -10,6 +10,16 @@ export const WATCHDOG_MS = 5000;
 const NO_CONTROLS: Controls = { handle: null, edgeTab: null, wayOut: null, panel: null };
 
 const holdsTouches = (scene: Scene | null) => Boolean(scene?.panic || scene?.band?.takesTouches);
+
+function leftAfterRefusal(shown: Scene | null, refused: Host): Scene | null {
+    if (!shown || shown.host === refused) {
+        return null;
+    }
+    if (shown.host === 'overlay') {
+        return shown;
+    }
+    return holdsTouches(shown) ? null : { ...shown, ...NO_CONTROLS };
+}
 
 function calmWatchdog(process: AppProcess) {
     process.stopWatchdog?.();
@@ -46,12 +56,6 @@ export function overlayPort(process: AppProcess): OverlayController {
         setWindows(process, scene);
     }
 
-    function refuse({ host }: Scene) {
-        const before = device.state.scene;
-        const stays = before && before.host !== host && !holdsTouches(before);
-        setWindows(process, stays ? { ...before, ...NO_CONTROLS } : null);
-    }
-
     function repeatTouch() {
         if (process.finger) {
             const touch: Touch = { ...process.finger, phase: 'move', t: device.uptime() };
@@ -65,7 +69,7 @@ export function overlayPort(process: AppProcess): OverlayController {
                 'overlay.show',
                 'overlay',
                 () => add(scene),
-                () => refuse(scene),
+                () => setWindows(process, leftAfterRefusal(device.state.scene, scene.host)),
             ),
         hide: () => process.request('overlay.hide', 'overlay', () => setWindows(process, null)),
         acknowledgeTouch: () => process.call('overlay.acknowledgeTouch', () => calmWatchdog(process)),

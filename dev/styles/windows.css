@@ -25,6 +25,7 @@
     touch-action: none;
 
     button {
+        border-radius: 24px;
         outline-offset: -3px;
     }
 
@@ -37,26 +38,25 @@
     }
 
     [aria-disabled='true'] {
-        color: #59626f;
+        opacity: 0.38;
         cursor: default;
     }
 }
 
 .handle,
 .quick-controls {
+    border-radius: 24px;
     background: #171a1f;
     box-shadow: inset 0 0 0 1px #59626f;
 }
 
 .handle {
     display: flex;
-    border-radius: 24px;
 
     button:not(.reader-only) {
         display: grid;
         flex: 1;
         place-items: center;
-        border-radius: 24px;
     }
 
     .grip {
@@ -72,7 +72,6 @@
     display: grid;
     grid-template-rows: 28px 1fr;
     padding: 6px;
-    border-radius: 20px;
 
     p {
         align-self: center;
@@ -97,7 +96,6 @@
         place-content: center;
         justify-items: center;
         gap: 4px;
-        border-radius: 14px;
         font-size: 12px;
     }
 }
@@ -109,7 +107,7 @@
     gap: 8px;
     border-radius: 24px;
     background: #eef0f3;
-    color: #0d0f12;
+    color: #171a1f;
     font: 15px var(--strong);
 
     &:active {

@@ -1,0 +1,4 @@
+<selector xmlns:android="http://schemas.android.com/apk/res/android">
+    <item android:color="@color/control_selected" android:state_selected="true" />
+    <item android:color="@color/control_text" />
+</selector>

@@ -1,0 +1,9 @@
+<ImageView xmlns:android="http://schemas.android.com/apk/res/android"
+    android:id="@+id/control_icon"
+    android:layout_width="match_parent"
+    android:layout_height="match_parent"
+    android:background="@drawable/control_press"
+    android:importantForAccessibility="no"
+    android:scaleType="center"
+    android:tint="@color/control_ink"
+    android:tintMode="src_in" />
