@@ -2,6 +2,7 @@ import { PACKAGES, WATCHDOG_MS } from '../../dev/phone';
 import { openPhone, scene } from './helpers';
 
 const PANIC = scene({ windowAlpha: 1, panic: { releaseLabel: 'Release', hint: null, crash: null } });
+const BLACK = scene({ band: { top: 300, height: 140, takesTouches: true } });
 
 describe('the overlay window', () => {
     test.each([
@@ -31,28 +32,76 @@ describe('the overlay window', () => {
         expect(phone.visibleScene.host).toBe('accessibility');
     });
 
-    test('is refused on a host that is not there, which leaves no window', async () => {
+    test('is refused on a host that is not there, which leaves the ordinary one as it was', async () => {
         const phone = openPhone();
-        await phone.app.overlay.show(scene());
+        await phone.app.overlay.show(BLACK);
         await expect(phone.app.overlay.show(scene({ host: 'accessibility' }))).rejects.toThrow('BadToken');
-        expect(phone.state.scene).toBeNull();
+        expect(phone.state.scene).toBe(BLACK);
     });
 
     test.each([
-        [true, PANIC, 0],
-        [false, null, 1],
-    ])('with a panic touch acknowledged: %s', async (acknowledged, left, abandoned) => {
+        ['nothing on its own host', scene(), null],
+        ['no panic on Full cover', { ...PANIC, host: 'accessibility' }, null],
+        [
+            'Full cover’s cover, without its controls',
+            scene({ host: 'accessibility', edgeTab: { command: 'adjust' } }),
+            expect.objectContaining({ host: 'accessibility', edgeTab: null }),
+        ],
+    ])('when the ordinary one fails, leaves %s', async (_, before, left) => {
+        const phone = openPhone({ granted: ['overlay', 'fullCover'] });
+        await phone.app.overlay.show(before);
+        phone.setFault('overlay', { fail: true });
+        await expect(phone.app.overlay.show(scene())).rejects.toThrow();
+        expect(phone.state.scene).toEqual(left);
+    });
+
+    describe.each([
+        ['a panic', PANIC, phone => phone.touchPanic('down')],
+        ['a black surround', BLACK, phone => phone.touchSurround('down')],
+    ])('with a touch on %s', (_, held, touch) => {
+        test.each([
+            [true, held, 0],
+            [false, null, 1],
+        ])('acknowledged: %s', async (acknowledged, left, abandoned) => {
+            const phone = openPhone();
+            await phone.app.overlay.show(held);
+            touch(phone);
+            await phone.advance(WATCHDOG_MS - 1);
+            touch(phone);
+            expect(phone.state.scene).toBe(held);
+            if (acknowledged) {
+                phone.app.overlay.acknowledgeTouch();
+            }
+            await phone.advance(1);
+            expect(phone.state.scene).toBe(left);
+            expect(phone.app.heard('windowsAbandoned')).toHaveLength(abandoned);
+        });
+    });
+
+    test('repeats a finger only while it is on the panic window', async () => {
         const phone = openPhone();
         await phone.app.overlay.show(PANIC);
-        phone.touchPanic('down');
-        await phone.advance(WATCHDOG_MS - 1);
-        expect(phone.touches).toBe('caught');
-        if (acknowledged) {
-            phone.app.overlay.acknowledgeTouch();
+        const start = phone.now();
+        for (const phase of ['down', 'up']) {
+            phone.touchPanic(phase);
+            await phone.advance(1000);
+            phone.app.overlay.repeatTouch();
         }
-        await phone.advance(1);
-        expect(phone.state.scene).toBe(left);
-        expect(phone.app.heard('windowsAbandoned')).toHaveLength(abandoned);
+        await phone.settle();
+        const heard = phone.app.heard('panicTouch').map(({ touch }) => `${touch.phase} ${touch.t - start}`);
+        expect(heard).toEqual(['down 0', 'move 1000', 'up 1000']);
+    });
+
+    test('sends the command of a button only if it is there and enabled', async () => {
+        const phone = openPhone();
+        const buttons = [
+            { command: 'lighter', enabled: false },
+            { command: 'darker', enabled: true },
+        ];
+        await phone.app.overlay.show(scene({ panel: { buttons } }));
+        ['lighter', 'darker', 'off'].forEach(command => phone.tapControl(command));
+        await phone.settle();
+        expect(phone.app.heard('command')).toEqual([{ type: 'command', command: 'darker' }]);
     });
 });
 
