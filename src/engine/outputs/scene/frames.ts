@@ -7,6 +7,7 @@ const GAP = 8;
 /** These keep controls out from under the system's bars, which take touches first. */
 const BAR_MARGIN = 56;
 const LANDSCAPE_STATUS_BAR = 32;
+const HANDLE_WIDTH = 2 * TARGET;
 const PANEL = { width: 360, height: 96, margin: 16 };
 const WAY_OUT_WIDTH = 208;
 /** As shares of the screen's height: where a thumb rests, and a place clear of toolbars and keyboards. */
@@ -45,15 +46,15 @@ export const overlap = (a: Frame, b: Frame) =>
 
 /** Above the band, so that it lies on neither the keys nor Send. */
 export function handleFrame(band: Strip, edge: Edge, screen: Size): Frame {
-    const width = 2 * TARGET;
     const inset = isLandscape(screen) ? BAR_MARGIN : GAP;
-    const x = edge === 'left' ? inset : screen.width - inset - width;
-    return { x, y: beside(band, TARGET, screen), width, height: TARGET };
+    const x = edge === 'left' ? inset : screen.width - inset - HANDLE_WIDTH;
+    return { x, y: beside(band, TARGET, screen), width: HANDLE_WIDTH, height: TARGET };
 }
 
 /** Never on the handle, where the second tap of a double tap would press Off. */
 export function panelFrame(handle: Frame, screen: Size): Frame {
-    const frame = underThumb(Math.min(PANEL.width, screen.width - 2 * PANEL.margin), PANEL.height, screen);
+    const margin = isLandscape(screen) ? BAR_MARGIN + HANDLE_WIDTH : PANEL.margin;
+    const frame = underThumb(Math.min(PANEL.width, screen.width - 2 * margin), PANEL.height, screen);
     return overlap(frame, handle)
         ? { ...frame, y: beside({ top: handle.y, height: handle.height }, frame.height, screen) }
         : frame;
