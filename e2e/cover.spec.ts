@@ -1,31 +1,32 @@
 import { PACKAGES, PERMISSIONS } from '../dev/phone';
+import { openMessages } from './coverSteps';
 import { expect, test } from './fixtures';
 import { evenly, measureAlpha } from './support/pixels';
-import { appButton, appRadio, appSwitch, drag, sendMessage, tapAction, tapDigits } from './support/steps';
+import { appButton, appRadio, appSwitch, drag, sendMessage, tapDigits } from './support/steps';
 
 const guarded = { guard: { guardEnabled: true, mode: 'dim' }, dim: { intensity: 60 } } as const;
 
 test('the reading window is dragged over Messages while typing still works', async ({ sim }) => {
-    await sim.start({ settings: guarded });
+    await sim.start({ settings: { ...guarded, cover: { shape: 'window' } } });
     await sim.open('Messages');
-    await tapAction(sim, 'Reading window');
-    await sim.press('Back');
     const highAndMiddle = async () => [await measureAlpha(sim, [0.22, 0.26]), await measureAlpha(sim, [0.48, 0.52])];
     expect(await highAndMiddle()).toEqual([evenly(0.8), evenly(0.6)]);
 
     await sendMessage(sim, 'hi');
-    await drag(sim.overlay.getByRole('group', { name: 'Reading window handle' }), 0, -200);
+    await drag(sim.overlay.getByRole('button', { name: 'Reading window handle' }), 0, -200);
     expect(await highAndMiddle()).toEqual([evenly(0.6), evenly(0.8)]);
     await sim.page.keyboard.type('still typing\n');
     await expect(sim.window('Messages').getByRole('listitem').last()).toHaveText('still typing');
 
     await sim.reload();
+    await sim.open('Messages');
     expect(await highAndMiddle()).toEqual([evenly(0.6), evenly(0.8)]);
 });
 
 test('the handle changes edge, obeys a screen reader and stays on a turned screen', async ({ sim }) => {
     await sim.start({ settings: { ...guarded, cover: { shape: 'window' } } });
-    const handle = sim.overlay.getByRole('group', { name: 'Reading window handle' });
+    await sim.open('Messages');
+    const handle = sim.overlay.getByRole('button', { name: 'Reading window handle' });
     const place = async () => {
         const box = (await handle.boundingBox())!;
         const screen = (await sim.screen.boundingBox())!;
@@ -34,17 +35,46 @@ test('the handle changes edge, obeys a screen reader and stays on a turned scree
             bottom: (box.y + box.height - screen.y) / screen.height,
         };
     };
-    await handle.click();
-    const tapped = await place();
-    expect(tapped.right).toBeLessThan(0.25);
-    await handle.getByRole('button', { name: 'Move up' }).press('Enter');
-    expect((await place()).bottom).toBeLessThan(tapped.bottom);
+    await drag(handle, -250, 0);
+    const across = await place();
+    expect(across.right).toBeLessThan(0.3);
+    await sim.overlay.getByRole('button', { name: 'Move up' }).press('Enter');
+    expect((await place()).bottom).toBeLessThan(across.bottom);
 
     await drag(handle, 280, 380);
     await sim.choose('Phone', 'Rotation', '90°');
     const turned = await place();
     expect(turned.right).toBeGreaterThan(0.75);
     expect(Math.max(turned.right, turned.bottom)).toBeLessThanOrEqual(1);
+});
+
+test('the Black surround takes a tap and brings the band there, and leaves navigation alone', async ({ sim }) => {
+    await sim.start({ settings: { ...guarded, cover: { shape: 'blackout' } } });
+    await openMessages(sim);
+    expect([await measureAlpha(sim), await measureAlpha(sim, [0.48, 0.52])]).toEqual([evenly(0.92), evenly(0.6)]);
+
+    const draft = sim.window('Messages').getByRole('textbox');
+    // Forced, because the black lies over it.
+    await draft.click({ force: true });
+    await expect(draft).not.toBeFocused();
+    expect(await measureAlpha(sim, [0.86, 0.93])).toEqual(evenly(0.6));
+    expect(await measureAlpha(sim, [0.48, 0.52])).toEqual(evenly(0.92));
+    await draft.click();
+    await expect(draft).toBeFocused();
+
+    await sim.press('Home');
+    await expect(sim.window('Messages')).toBeHidden();
+    await sim.openShade();
+    await expect(sim.shade).toBeVisible();
+});
+
+test('a call can be answered and ended under the Black surround', async ({ sim }) => {
+    await sim.start({ settings: { ...guarded, cover: { shape: 'blackout', bandPosition: 0 } } });
+    await sim.press('Home');
+    await sim.phone(phone => phone.ring());
+    await sim.screen.getByRole('button', { name: 'Answer' }).click();
+    await sim.screen.getByRole('button', { name: 'End call' }).click();
+    await expect(sim.page.getByTestId('surround')).toHaveCount(2);
 });
 
 test('a bank that hides overlays hides the ordinary guard, but not Full cover', async ({ sim }) => {
@@ -66,6 +96,7 @@ test('a bank that hides overlays hides the ordinary guard, but not Full cover', 
     await sim.open('Sidelong');
     await appSwitch(sim, 'Full cover').click();
     await expect(sim.reading('Window')).toHaveText('App overlay');
+    await sim.press('Home');
     expect(await measureAlpha(sim)).toEqual(evenly(0.6));
 });
 

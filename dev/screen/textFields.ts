@@ -1,4 +1,5 @@
 import type { MouseEvent } from 'react';
+import { create } from 'zustand';
 import { phone } from '../simulator';
 
 const FIELD = 'textarea, input:not([type="checkbox"], [type="radio"], [type="range"], [type="file"])';
@@ -13,8 +14,13 @@ export function focusedField(): HTMLElement | null {
 /** For `onMouseDown` on controls that must not take the focus from a text field. */
 export const keepFocus = (event: MouseEvent) => event.preventDefault();
 
+/** Whether the field with the focus asks for a number pad. */
+export const useNumberPad = create(() => false);
+
 function followFocus() {
-    const open = focusedField() !== null;
+    const field = focusedField();
+    const open = field !== null;
+    useNumberPad.setState(field?.inputMode === 'decimal' || field?.inputMode === 'numeric');
     if (open !== phone.state.keyboardOpen) {
         phone.setKeyboard(open);
     }
