@@ -51,7 +51,8 @@ test('the handle changes edge, obeys a screen reader and stays on a turned scree
 test('the Black surround takes a tap and brings the band there, and leaves navigation alone', async ({ sim }) => {
     await sim.start({ settings: { ...guarded, cover: { shape: 'blackout' } } });
     await openMessages(sim);
-    expect([await measureAlpha(sim), await measureAlpha(sim, [0.48, 0.52])]).toEqual([evenly(0.92), evenly(0.6)]);
+    expect(await measureAlpha(sim, [0.1, 0.3])).toEqual(evenly(0.92));
+    expect(await measureAlpha(sim, [0.48, 0.52])).toEqual(evenly(0.6));
 
     const draft = sim.window('Messages').getByRole('textbox');
     // Forced, because the black lies over it.
