@@ -17,6 +17,8 @@ export const PACKAGES = {
     keyboard: 'com.example.keyboard',
     systemUi: 'com.android.systemui',
     system: 'android',
+    signIn: 'com.android.credentialmanager',
+    permissions: 'com.android.permissioncontroller',
 } as const;
 
 function app(packageName: string, label: string, facts?: Partial<AppFacts>): AppFacts {
@@ -42,6 +44,8 @@ const NAMED = [
     app(PACKAGES.keyboard, 'Keyboard', BUILT_IN),
     app(PACKAGES.systemUi, 'System UI', BUILT_IN),
     app(PACKAGES.system, 'Android System', BUILT_IN),
+    app(PACKAGES.signIn, 'Credential Manager', BUILT_IN),
+    app(PACKAGES.permissions, 'Permission Controller', BUILT_IN),
 ];
 const WITH_ICONS = NAMED.filter(facts => facts.launchable);
 

@@ -1,23 +1,34 @@
 import type { PhoneEvent } from '../../src/engine/events';
 import type { Ports } from '../../src/engine/ports';
+import { followAlarm } from './alarm';
+import { deathActions } from './deaths';
 import { Device } from './device';
+import { fullCoverActions } from './fullCover';
 import { motionActions } from './motion';
 import { navigationActions } from './navigation';
 import { notificationActions } from './notifications';
 import { touchActions } from './overlay';
+import { permissionActions } from './permissions';
 import { createPorts } from './ports';
-import { statusOf, touchFate, visibleScene } from './rules';
-import { serviceActions } from './service';
+import { statusOf, touchFate, visibleNotices, visibleScene } from './rules';
+import { followBatteryUse, serviceActions } from './service';
 import { shortcutActions } from './shortcuts';
 import { NEW_PHONE, type PhoneData } from './state';
 import { systemActions } from './system';
 import { manualTime, Timeline, type TimeSource } from './timeline';
+import { clockActions, followZone } from './zone';
 
+export { alarmTakes } from './alarm';
 export { appFacts, PACKAGES } from './apps';
 export { EXEMPTION_MS, REBIND_MS } from './device';
+export { SIGN_GAP_MS } from './fullCover';
+export { INVISIBLE_ACTIVITY_MS } from './invisibleActivity';
+export { LATE_EVENT_MS } from './navigation';
 export { WATCHDOG_MS } from './overlay';
 export { DEVICE_PIN, OTHER_PIN, TEST_PIN, WRONG_PIN } from './pins';
 export { digestPin } from './secrets';
+export { TILE_FALLBACK_MS } from './service';
+export { LAUNCHER_SHORTCUTS } from './shortcuts';
 export { PERMISSIONS, READING_PITCH } from './state';
 export type { Fault, Part, Permission, PhoneConfig, PhoneData, PhoneState } from './state';
 export { realTime } from './timeline';
@@ -35,6 +46,7 @@ export function createPhone<App>(main: (ports: Ports) => App, options: PhoneOpti
     const device = new Device({ ...NEW_PHONE, ...data }, timeline, process => {
         app = main(createPorts(process, iconFor));
     });
+    [followAlarm, followBatteryUse, followZone].forEach(follow => follow(device));
     const observations = {
         store: device.store,
         /** What `main` returned to the running process. */
@@ -56,6 +68,10 @@ export function createPhone<App>(main: (ports: Ports) => App, options: PhoneOpti
         get visibleScene() {
             return visibleScene(device.state);
         },
+        /** The service's notification and the warning, as far as the shade shows them. */
+        get visibleNotices() {
+            return visibleNotices(device.state);
+        },
         get touches() {
             return touchFate(device.state);
         },
@@ -73,6 +89,10 @@ export function createPhone<App>(main: (ports: Ports) => App, options: PhoneOpti
     };
     return Object.assign(observations, {
         ...systemActions(device),
+        ...permissionActions(device),
+        ...deathActions(device),
+        ...clockActions(device),
+        ...fullCoverActions(device),
         ...navigationActions(device),
         ...notificationActions(device),
         ...serviceActions(device),

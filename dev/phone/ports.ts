@@ -1,18 +1,18 @@
 import type { Phone, Ports, SettingsStore } from '../../src/engine/ports';
+import { setAlarm } from './alarm';
 import { launchableApps, PACKAGES } from './apps';
 import type { Device } from './device';
+import { fullCoverPort } from './fullCover';
 import { sensorsPort } from './motion';
-import { launch, openPage, watchSignsOfLife } from './navigation';
+import { launch, openPage } from './navigation';
 import { gatePort } from './notifications';
 import { overlayPort } from './overlay';
+import { requestPost } from './permissions';
 import type { AppProcess } from './process';
-import { appState, statusOf, visibleScene } from './rules';
+import { appState, isInFront, statusOf, visibleScene } from './rules';
 import { secretsPort } from './secrets';
 import { servicePort } from './service';
-import { shortcutsPort } from './shortcuts';
-import { revoke } from './system';
-
-const DENIALS_BEFORE_BLOCKED = 2;
+import { collapseShade, shortcutsPort } from './shortcuts';
 
 function settingsPort(process: AppProcess): SettingsStore {
     const { device } = process;
@@ -26,26 +26,10 @@ function settingsPort(process: AppProcess): SettingsStore {
     };
 }
 
-async function requestPost(device: Device): ReturnType<Phone['requestPost']> {
-    const { granted, android, postDenials } = device.state;
-    if (granted.includes('post')) {
-        return 'granted';
-    }
-    if (android === 11 || postDenials >= DENIALS_BEFORE_BLOCKED) {
-        return 'blocked';
-    }
-    if ((await device.ask({ kind: 'post', title: '' })) !== 'accept') {
-        device.set({ postDenials: postDenials + 1 });
-        return 'denied';
-    }
-    device.set({ granted: [...device.state.granted, 'post'] });
-    return 'granted';
-}
-
 function mayLaunch(device: Device): boolean {
     const { state } = device;
     const byOverlay = state.android === 11 ? state.granted.includes('overlay') : visibleScene(state) !== null;
-    return byOverlay || device.isExempt('launch') || appState(state) === 'visible';
+    return byOverlay || device.isExempt('launch') || isInFront(state);
 }
 
 function phonePort(process: AppProcess): Phone {
@@ -71,9 +55,9 @@ function phonePort(process: AppProcess): Phone {
             process.call('phone.setAppPrivate', () =>
                 device.set({ appPrivate: on, veiled: on && device.state.veiled }),
             ),
-        closeShade: () => process.call('phone.closeShade', () => device.set({ shadeOpen: false })),
-        crashTimes: () => device.crashTimes,
-        setAppDark: () => process.call('phone.setAppDark', () => {}),
+        closeShade: () => process.call('phone.closeShade', () => collapseShade(process)),
+        crashTimes: () => [...device.state.crashTimes],
+        setAppDark: appDark => process.call('phone.setAppDark', () => device.set({ appDark })),
         revealApp: () => process.call('phone.revealApp', () => device.set({ veiled: false })),
         toast: text =>
             process.call('phone.toast', () => {
@@ -99,13 +83,9 @@ export function createPorts(process: AppProcess, iconFor: (packageName: string) 
             now: () => device.uptime(),
             wall: () => device.wall(),
             delay: (ms, run) => process.delay(ms, run),
-            setAlarm: inMs => process.call('clock.setAlarm', () => device.setAlarm(inMs)),
+            setAlarm: inMs => process.call('clock.setAlarm', () => setAlarm(device, inMs)),
         },
-        fullCover: {
-            watchFrontWindow: on => process.call('fullCover.watchFrontWindow', () => device.set({ watchingFront: on })),
-            watchSignsOfLife: apps => process.call('fullCover.watchSignsOfLife', () => watchSignsOfLife(process, apps)),
-            switchOff: () => process.call('fullCover.switchOff', () => revoke(device, 'fullCover')),
-        },
+        fullCover: fullCoverPort(process),
         gate: gatePort(process),
         overlay: overlayPort(process),
         phone: phonePort(process),

@@ -1,8 +1,13 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import type { Command, PhoneEvent, PhoneStatus, Touch } from '../../src/engine/events';
 import type { SensorSample } from '../../src/engine/motion/sample';
 import type { Cancel } from '../../src/engine/ports';
 import type { Device } from './device';
+import { statusOf } from './rules';
 import type { Answer, Part } from './state';
+
+/** How long a tap on the tile justifies an invisible Activity. */
+const TILE_TAP_MS = 15_000;
 
 interface Timer {
     /** The timeline's time while it runs, and the time left while the phone sleeps. */
@@ -20,21 +25,27 @@ export class AppProcess {
     onSample?: (sample: SensorSample) => void;
     onAnswer?: (answer: Answer) => void;
     stopWatchdog?: Cancel;
-    stopSigns?: Cancel;
+    /** For each app whose signs of life are wanted, when the next may be sent. */
+    quietUntil = new Map<string, number>();
+    tileTappedAt = -Infinity;
     /** The finger that is on the panic window. */
     finger?: Touch;
     readonly timers = new Set<Timer>();
     /** Writes on their way to the disk, oldest first. */
     readonly writes: (() => void)[] = [];
     private handler?: (events: PhoneEvent[]) => Promise<void>;
+    private unlockUnheard = false;
     private inbox: PhoneEvent[] = [];
     private readonly busyUntil: Partial<Record<Part, number>> = {};
 
     constructor(readonly device: Device) {}
 
     after(ms: number, run: () => void): Cancel {
-        const { timeline } = this.device;
-        return timeline.at(timeline.now() + ms, () => this.alive && run());
+        return this.device.after(ms, () => this.alive && run());
+    }
+
+    tileJustTapped(): boolean {
+        return this.device.timeline.now() - this.tileTappedAt < TILE_TAP_MS;
     }
 
     /** Runs after the part's lag, and never ahead of earlier work for the same part. */
@@ -49,8 +60,14 @@ export class AppProcess {
         }
     }
 
+    /** Whether this call fails. Asking uses up one of the part's `failNext`. */
     fails(part: Part): boolean {
-        return this.device.state.faults[part]?.fail ?? false;
+        const fault = this.device.state.faults[part];
+        if (fault?.failNext) {
+            this.device.setFault(part, { ...fault, failNext: fault.failNext - 1 });
+            return true;
+        }
+        return fault?.fail ?? false;
     }
 
     /** A port method that returns nothing. */
@@ -70,7 +87,12 @@ export class AppProcess {
                         throw new Error(`Simulated failure of ${method}`);
                     }
                     const result = effect();
-                    if (this.alive) {
+                    if (result instanceof Promise) {
+                        result.then(
+                            value => this.alive && resolve(value),
+                            error => this.alive && reject(error),
+                        );
+                    } else if (this.alive) {
                         resolve(result);
                     }
                 } catch (error) {
@@ -128,6 +150,26 @@ export class AppProcess {
         this.drain();
     }
 
+    /** Tells the app of a changed status. While an unlock is on its way, only some other change makes it look. */
+    postStatus() {
+        if (this.status) {
+            const status = statusOf(this.device.state);
+            const noticed = this.unlockUnheard ? { ...status, keyguard: this.status.keyguard } : status;
+            if (!shallow(noticed, this.status)) {
+                this.status = status;
+                this.post({ type: 'status', status });
+            }
+        }
+    }
+
+    missUnlock(forMs: number) {
+        this.unlockUnheard = true;
+        this.after(forMs, () => {
+            this.unlockUnheard = false;
+            this.postStatus();
+        });
+    }
+
     post(event: PhoneEvent) {
         if (this.inbox.push(event) === 1) {
             this.enqueue('events', () => this.drain());
@@ -135,7 +177,7 @@ export class AppProcess {
     }
 
     drain() {
-        if (this.handler && this.inbox.length > 0 && !this.fails('events')) {
+        if (this.handler && this.inbox.length > 0 && !this.device.state.faults.events?.fail) {
             this.handler(this.inbox.splice(0)).catch(error => this.device.report(error));
         }
     }

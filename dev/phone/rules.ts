@@ -1,16 +1,45 @@
 import type { PhoneStatus } from '../../src/engine/events';
 import type { Scene } from '../../src/engine/outputs/scene/types';
+import type { ServiceNotice } from '../../src/engine/ports';
 import { PACKAGES } from './apps';
 import type { PhoneState } from './state';
 
 const touchLimit = (state: PhoneState) => (state.android === 11 ? 1 : 0.8);
 
+const STARTING: ServiceNotice = { title: 'Sidelong is starting', body: '', actions: [] };
+
+export const isInUse = (state: PhoneState) => state.screenOn && !state.keyguard;
+
+export const appsOnScreen = (state: PhoneState): readonly string[] => state.split ?? [state.front];
+
+const shows = (state: PhoneState, packageName: string) => appsOnScreen(state).includes(packageName);
+
+/** The app that has the screen once this one has gone from it. */
+export const successorOf = (state: PhoneState, packageName: string) =>
+    appsOnScreen(state).find(other => other !== packageName) ?? PACKAGES.launcher;
+
 export function appState(state: PhoneState): PhoneStatus['app'] {
     if (state.activity === null) {
         return 'closed';
     }
-    const inView = state.front === PACKAGES.sidelong && state.screenOn && !state.keyguard;
-    return inView ? 'visible' : 'hidden';
+    return shows(state, PACKAGES.sidelong) && isInUse(state) ? 'visible' : 'hidden';
+}
+
+/** One of Sidelong's Activities is on the screen, so Android's limits on background apps do not apply. */
+export const isInFront = (state: PhoneState) => appState(state) === 'visible' || state.invisibleActivity;
+
+/** Restricted battery use allows a background app no foreground service and no alarm. */
+export const heldBack = (state: PhoneState) => state.batteryRestricted && !isInFront(state);
+
+function hasFocus(state: PhoneState): boolean {
+    const covered = state.shadeOpen || state.prompt || state.sheet || state.invisibleActivity;
+    return appState(state) === 'visible' && state.front === PACKAGES.sidelong && !covered;
+}
+
+/** The service's notification and the warning. Both are secret, so the lock screen leaves them out. */
+export function visibleNotices({ notice, restarting, warning, granted, keyguard }: PhoneState): ServiceNotice[] {
+    const posted = [restarting ? STARTING : notice, warning].filter(each => each !== null);
+    return granted.includes('post') && !keyguard ? posted : [];
 }
 
 export function displaySize({ width, height, rotation }: PhoneState) {
@@ -22,15 +51,15 @@ export function statusOf(state: PhoneState): PhoneStatus {
     const { width, height } = displaySize(state);
     return {
         app: appState(state),
-        focused: appState(state) === 'visible' && !state.shadeOpen && !state.prompt,
-        multiWindow: false,
+        focused: hasFocus(state),
+        multiWindow: state.split !== null && shows(state, PACKAGES.sidelong),
         canOverlay: state.granted.includes('overlay'),
         canPost: state.granted.includes('post'),
         listener: state.granted.includes('listener') ? access : 'denied',
         fullCover: state.fullCoverBound,
         fullCoverEnabled: state.granted.includes('fullCover'),
         serviceRunning: state.notice !== null,
-        batteryRestricted: false,
+        batteryRestricted: state.batteryRestricted,
         touchLimit: touchLimit(state),
         screenOn: state.screenOn,
         keyguard: state.keyguard,
@@ -53,9 +82,9 @@ export function visibleScene(state: PhoneState): Scene | null {
     const hidden =
         !state.granted.includes('overlay') ||
         state.keyguard ||
-        state.front === PACKAGES.settings ||
+        shows(state, PACKAGES.settings) ||
         state.prompt?.kind === 'post' ||
-        (state.front === PACKAGES.bank && state.bankHidesOverlays && state.android === 16);
+        (shows(state, PACKAGES.bank) && state.bankHidesOverlays && state.android === 16);
     return state.scene?.host === 'overlay' && hidden ? null : state.scene;
 }
 

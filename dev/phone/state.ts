@@ -20,7 +20,9 @@ export type Part =
     | 'storageWrite'
     | 'secrets'
     | 'overlay'
+    | 'fullCoverWindow'
     | 'service'
+    | 'warning'
     | 'sensor'
     | 'gate'
     | 'apps'
@@ -30,6 +32,8 @@ export type Part =
 
 export interface Fault {
     fail?: boolean;
+    /** Counts down with each call that it fails. */
+    failNext?: number;
     lagMs?: number;
 }
 
@@ -70,6 +74,24 @@ export interface PhoneConfig extends Zone {
     widgetAdded: boolean;
     /** Android will not bind the notification listener, however it is asked. */
     listenerStuck: boolean;
+    /** Android will not bind Full cover, though Settings lists it as on. */
+    fullCoverStuck: boolean;
+    /**
+     * What becomes of a sticky service after a kill. `refused` brings the process back but keeps the service in the
+     * background, and `never` is a maker's cleaner.
+     */
+    restarts: 'allowed' | 'refused' | 'never';
+    /** A visible window does not let a background app start its service. */
+    strictStarts: boolean;
+    batteryRestricted: boolean;
+    /** How late the app hears of an unlock, unless something else makes it look. */
+    unlockLagMs: number;
+    /** Recents is an Activity of its own, and not a part of the launcher's. */
+    separateRecents: boolean;
+    /** Each app announces itself once more just after it is left. */
+    lateEvents: boolean;
+    /** Apps redraw nothing by themselves, so only a touch is a sign of life. */
+    stillApps: boolean;
     /** Starting the foreground service kills the process. */
     serviceCrashes: boolean;
     /** Android drops the unlock prompt without ever answering it. */
@@ -90,6 +112,11 @@ export interface PhoneData extends PhoneConfig {
     faults: Partial<Record<Part, Fault>>;
     /** How far the phone's date is ahead of the timeline's. */
     clockOffsetMs: number;
+    /** A name such as Europe/London, which then decides the offsets. With null they are as given. */
+    timeZone: string | null;
+    forceStopped: boolean;
+    /** In epoch milliseconds. */
+    crashTimes: readonly number[];
 }
 
 /** What Sidelong's process holds, and takes with it. */
@@ -102,6 +129,13 @@ export interface ProcessState {
     scene: Scene | null;
     /** Non-null exactly while the foreground service runs. */
     notice: ServiceNotice | null;
+    /** Android has put the sticky service back in the foreground, and the app has yet to run or stop its own. */
+    restarting: boolean;
+    invisibleActivity: boolean;
+    /** A tap on the tile that waits for the phone to be unlocked. */
+    afterUnlock: (() => void) | null;
+    /** The theme that the navigation bar suits while Sidelong is in front; null is the system's. */
+    appDark: boolean | null;
     sensorRate: SensorRate | null;
     tile: ShortcutFace | null;
     listenerBound: boolean;
@@ -120,7 +154,14 @@ export interface BootState {
     /** No app runs between a reboot and the first unlock. */
     awaitingUnlock: boolean;
     call: 'ringing' | 'active' | null;
+    /** The app with the focus. */
     front: string;
+    /** The app that was in front before, and when it left, in milliseconds since boot. */
+    left: { packageName: string; at: number } | null;
+    /** The two halves of a split screen, of which `front` is one. */
+    split: readonly [string, string] | null;
+    /** The owner of a sign-in sheet that lies over the app in front. */
+    sheet: string | null;
     /** The Settings page that is open (null is its first), then the pages and the app that Back returns to. */
     page: SettingsPage | null;
     pagesBehind: readonly (SettingsPage | null)[];
@@ -136,6 +177,10 @@ export interface BootState {
     widget: ShortcutFace | null;
     /** Sidelong's notification for when its service is down. */
     warning: ServiceNotice | null;
+    /** Android is to restart the process after a kill. */
+    sticky: boolean;
+    /** When the app's alarm will ring, in milliseconds since boot. */
+    alarmAt: number | null;
 }
 
 export interface PhoneState extends PhoneData, BootState, ProcessState {
@@ -176,6 +221,14 @@ export const FACTORY_DATA: PhoneData = {
     tileAdded: false,
     widgetAdded: false,
     listenerStuck: false,
+    fullCoverStuck: false,
+    restarts: 'allowed',
+    strictStarts: false,
+    batteryRestricted: false,
+    unlockLagMs: 0,
+    separateRecents: false,
+    lateEvents: false,
+    stillApps: false,
     serviceCrashes: false,
     promptHangs: false,
     autoAnswer: null,
@@ -188,6 +241,9 @@ export const FACTORY_DATA: PhoneData = {
     keys: [],
     faults: {},
     clockOffsetMs: 0,
+    timeZone: null,
+    forceStopped: false,
+    crashTimes: [],
 };
 
 export const NO_PROCESS: ProcessState = {
@@ -195,6 +251,10 @@ export const NO_PROCESS: ProcessState = {
     activity: null,
     scene: null,
     notice: null,
+    restarting: false,
+    invisibleActivity: false,
+    afterUnlock: null,
+    appDark: null,
     sensorRate: null,
     tile: null,
     listenerBound: false,
@@ -211,6 +271,9 @@ export const FRESH_BOOT: BootState = {
     awaitingUnlock: false,
     call: null,
     front: PACKAGES.launcher,
+    left: null,
+    split: null,
+    sheet: null,
     page: null,
     pagesBehind: [],
     pageOpener: PACKAGES.launcher,
@@ -222,6 +285,8 @@ export const FRESH_BOOT: BootState = {
     replacements: [],
     widget: null,
     warning: null,
+    sticky: false,
+    alarmAt: null,
 };
 
 export const NEW_PHONE: PhoneState = {

@@ -2,88 +2,68 @@ import { PACKAGES } from './apps';
 import type { Device } from './device';
 import { launch } from './navigation';
 import { notify, withdraw } from './notifications';
-import { availableMethods } from './secrets';
-import { FRESH_BOOT, type Answer, type Fault, type Part, type Permission, type PhoneConfig } from './state';
+import type { Answer, Fault, Part, PhoneConfig } from './state';
 
 const CALL_KEY = `0|${PACKAGES.dialer}|call`;
 
-/** Power, the process, permissions, calls and faults. */
+/** Settings, faults, the lock screen and calls. */
 export function systemActions(device: Device) {
-    const broadcastStart = () => {
-        device.exempt('service');
-        device.wake({ type: 'wake' });
-        device.bindServices();
-    };
+    function setFault(part: Part, fault: Fault = {}) {
+        device.setFault(part, fault);
+        if (part === 'events') {
+            device.process?.drain();
+        }
+    }
+
+    function beginCall() {
+        withdraw(device, CALL_KEY);
+        device.set({ call: 'active' });
+        launch(device, PACKAGES.dialer);
+    }
+
     return {
-        configure: (config: Partial<PhoneConfig>) => device.set(config),
-        /** An empty fault mends the part. */
-        setFault(part: Part, fault: Fault = {}) {
-            device.set({ faults: { ...device.state.faults, [part]: fault } });
-            if (part === 'events') {
-                device.process?.drain();
+        configure(config: Partial<PhoneConfig>) {
+            device.set(config);
+            if (config.fullCoverStuck === false) {
+                device.bind('fullCover');
             }
         },
+        /** An empty fault mends the part. */
+        setFault,
+        /** The part fails this many times, and then works again. */
+        failNext: (part: Exclude<Part, 'events'>, calls = 1) =>
+            setFault(part, { ...device.state.faults[part], failNext: calls }),
         answerPrompt: (answer: Answer) => device.answer(answer),
 
-        /** False when Android refuses it as a restricted setting. `force` goes round that, as adb does. */
-        grant(permission: Permission, { force = false } = {}): boolean {
-            const { granted, restricted, android } = device.state;
-            if (granted.includes(permission)) {
-                return true;
-            }
-            if (restricted && !force && android === 16 && permission !== 'post') {
-                return false;
-            }
-            device.set({ granted: [...granted, permission] });
-            if (permission === 'listener' || permission === 'fullCover') {
-                device.bind(permission);
-            }
-            return true;
-        },
-        revoke: (permission: Permission) => revoke(device, permission),
-        /** Taking away the screen lock or the fingerprint destroys the keys behind it for good. */
-        setSecurity(change: { hasScreenLock?: boolean; hasFingerprint?: boolean }) {
-            const available = availableMethods({ ...device.state, ...change });
-            device.set({ ...change, keys: device.state.keys.filter(method => available[method]) });
-        },
+        /** Taking away the screen lock destroys the keys for good. They outlast the fingerprints. */
+        setSecurity: (change: { hasScreenLock?: boolean; hasFingerprint?: boolean }) =>
+            device.set({ ...change, ...(change.hasScreenLock === false && { keys: [] }) }),
         destroyKeys: () => device.set({ keys: [] }),
 
         /** The phone locks and sleeps. */
-        screenOff: () => device.set({ screenOn: false, keyguard: true, shadeOpen: false, keyboardOpen: false }),
+        screenOff: () =>
+            device.set({
+                screenOn: false,
+                keyguard: true,
+                shadeOpen: false,
+                keyboardOpen: false,
+                invisibleActivity: false,
+                afterUnlock: null,
+            }),
         /** Shows the keyguard. */
         screenOn: () => device.set({ screenOn: true }),
         /** Turns the screen on too. */
         unlock() {
-            const { awaitingUnlock } = device.state;
+            const { awaitingUnlock, afterUnlock, keyguard, unlockLagMs } = device.state;
             device.set({ screenOn: true });
-            device.set({ keyguard: false, awaitingUnlock: false });
-            if (awaitingUnlock) {
-                broadcastStart();
+            if (keyguard && unlockLagMs > 0) {
+                device.process?.missUnlock(unlockLagMs);
             }
-        },
-        /** Writes still in flight are lost, unless `landWrites` is set. */
-        kill: ({ landWrites = false } = {}) => device.kill(landWrites),
-        /** Ends at the keyguard. As on Android, apps hear of the boot only after `unlock`. */
-        reboot() {
-            device.kill();
-            device.restartUptime();
-            device.set({ ...FRESH_BOOT, keyguard: true, awaitingUnlock: true });
-        },
-        /** Installs a new version of Sidelong over this one. */
-        update() {
-            device.kill();
-            device.set({ replacements: [] });
-            broadcastStart();
-        },
-        /** App info's Clear storage. */
-        clearAppStorage() {
-            device.kill();
-            device.set({ stored: {}, pinDigest: null, keys: [], replacements: [], widget: null });
-        },
-        /** Sets the date forward or back. Time since boot does not move. */
-        shiftClock(ms: number) {
-            device.set({ clockOffsetMs: device.state.clockOffsetMs + ms });
-            device.process?.post({ type: 'wake' });
+            device.set({ keyguard: false, awaitingUnlock: false, afterUnlock: null });
+            if (awaitingUnlock) {
+                device.broadcastStart();
+            }
+            afterUnlock?.();
         },
 
         ring() {
@@ -100,25 +80,14 @@ export function systemActions(device: Device) {
         },
         answerCall() {
             if (device.state.call === 'ringing') {
-                withdraw(device, CALL_KEY);
-                device.set({ call: 'active' });
-                launch(device, PACKAGES.dialer);
+                beginCall();
             }
         },
+        /** An outgoing call, which never rings. */
+        placeCall: beginCall,
         endCall() {
             withdraw(device, CALL_KEY);
             device.set({ call: null });
         },
     };
-}
-
-export function revoke(device: Device, permission: Permission) {
-    const { granted, scene } = device.state;
-    const consequences = {
-        overlay: {},
-        post: { replacements: [] },
-        listener: { listenerBound: false },
-        fullCover: { fullCoverBound: false, scene: scene?.host === 'accessibility' ? null : scene },
-    };
-    device.set({ granted: granted.filter(other => other !== permission), ...consequences[permission] });
 }

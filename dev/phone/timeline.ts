@@ -11,13 +11,16 @@ export interface TimeSource {
     flush(): Promise<void>;
 }
 
-/** Time that stands still, from noon local time so that a test is far from a change of date. Node only. */
+/** Time that stands still, from noon UTC on a Monday, far from a change of date. Node only. */
 export const manualTime: TimeSource = {
-    epoch: new Date(2026, 5, 15, 12).getTime(),
+    epoch: Date.UTC(2026, 5, 15, 12),
     read: () => 0,
     setAlarm: () => {},
     flush: () => new Promise(resolve => setImmediate(resolve)),
 };
+
+/** A longer timeout would fire at once. */
+const LONGEST_TIMEOUT_MS = 2 ** 31 - 1;
 
 export function realTime(): TimeSource {
     const start = performance.now();
@@ -27,7 +30,7 @@ export function realTime(): TimeSource {
         read: () => Math.floor(performance.now() - start),
         setAlarm(inMs, ring) {
             clearTimeout(alarm);
-            alarm = inMs === null ? undefined : setTimeout(ring, inMs);
+            alarm = inMs === null ? undefined : setTimeout(ring, Math.min(inMs, LONGEST_TIMEOUT_MS));
         },
         flush: () => new Promise(resolve => setTimeout(resolve, 0)),
     };
