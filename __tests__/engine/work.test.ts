@@ -41,9 +41,9 @@ test('a 200-step drag moves the overlay at each step and is written once', async
     const phone = await phoneIn(PACKAGES.messages, GUARD_ON);
     phone.resetCalls();
     for (let step = 0; step < 200; step++) {
-        await phone.act(() => phone.app.settings.adjust('dim', { intensity: step % 50 }));
+        await phone.act(() => phone.app.settings.adjust('dim', { intensity: 1 + (step % 50) }));
     }
-    await phone.act(() => phone.app.settings.save('dim', { intensity: 49 }));
+    await phone.act(() => phone.app.settings.save('dim', { intensity: 50 }));
     expect(phone.calls).toEqual({ 'overlay.show': 200, 'settings.set': 1 });
-    expect(phone.storedDocument('dim').intensity).toBe(49);
+    expect(phone.storedDocument('dim').intensity).toBe(50);
 });

@@ -101,11 +101,11 @@ export function createFrontApp({ get, writerOf, watch, deadlines, ports }: Conte
         const { packageName, kind } = window;
         if (packageName === stay.app) {
             update({ rival: undefined, sheet: undefined });
-        } else if (packageName !== stay.previous || stay.app === null) {
+        } else if (packageName !== stay.previous) {
             arrive(packageName, kind);
         } else if (isPrivate(packageName)) {
             // Of the two, a private app is taken to be in front.
-            const rival = { packageName: stay.app, kind: stay.kind };
+            const rival = stay.app ? { packageName: stay.app, kind: stay.kind } : undefined;
             arrive(packageName, kind);
             update({ rival });
         } else {
@@ -140,7 +140,7 @@ export function createFrontApp({ get, writerOf, watch, deadlines, ports }: Conte
             } else if (dialog || SHEETS.has(packageName)) {
                 update({ sheet: packageName });
             } else {
-                onApp(packageName, kind);
+                onApp({ packageName, kind });
             }
         },
         onSignOfLife(app: string) {
