@@ -40,7 +40,7 @@ describe.each([
     ['a tile that takes its layer off', LOWERING.removeLayer, phone => phone.tapTile()],
     ['the tile', GUARD_ON, phone => phone.tapTile()],
     ['the widget', GUARD_ON, phone => phone.tapWidget()],
-    ['the widget of a dead process', GUARD_ON, phone => [phone.kill(), phone.tapWidget()]],
+    ['a Pause that starts the process', GUARD_ON, phone => [phone.kill(), phone.tapLauncherShortcut('pause')]],
 ])('while locked, %s', (_, settings, command) => {
     async function ask() {
         const phone = await lockedPhone(settings);

@@ -60,10 +60,9 @@ export function createLock(context: Context) {
             const result = await verifier.check(pin, admit);
             if (result === 'ok' && get().lock.keyLost) {
                 methods.renewKey();
-            } else if (result === 'wrong') {
-                // The Keystore works again, and may hold no PIN at all.
-                await storedPin.askAgain();
             }
+            // A Keystore that failed at the start may work again, and hold no PIN at all.
+            storedPin.askAgain();
             return result;
         },
         unlockQuickly: () => methods.authenticate(PROMPT_TITLES.unlock, admit),

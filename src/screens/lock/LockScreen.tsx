@@ -15,9 +15,9 @@ const GLYPHS = { biometric: FingerprintPattern, device: Smartphone };
 /** Nothing takes Back from the PIN pad, so Android leaves the app. */
 function Unlock() {
     const { lock } = useEngine();
-    const { method, pending, storeFailed, result, prompt, retry, submit } = useUnlock();
-    const subtitle = useEngineState(state => (fellBack(state) ? LOCK.fellBack : LOCK.subtitle));
     const [forgot, setForgot] = useState(false);
+    const { method, pending, storeFailed, result, prompt, retry, submit } = useUnlock(!forgot);
+    const subtitle = useEngineState(state => (fellBack(state) ? LOCK.fellBack : LOCK.subtitle));
 
     if (forgot) {
         return <ForgotPin onClose={() => setForgot(false)} />;

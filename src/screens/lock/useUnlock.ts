@@ -5,12 +5,12 @@ import { inUse } from '../../engine/inputs/phoneStatus';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
 
 /** The ways in. Android's prompt opens unasked once for the lock, and once for each command that waits on it. */
-export function useUnlock() {
+export function useUnlock(padShown: boolean) {
     const { lock } = useEngine();
     const { method, pending, inFront, storeFailed } = useEngineState(state => ({
         method: quickMethod(state),
         pending: state.lock.pending,
-        inFront: state.phone.app === 'visible' && inUse(state.phone),
+        inFront: padShown && state.phone.app === 'visible' && inUse(state.phone),
         storeFailed: state.lock.keystore === 'failed',
     }));
     const [result, setResult] = useState<LockResult>('ok');
