@@ -4,7 +4,8 @@ import { LinkRow } from '../../components/Row';
 import { listed } from '../../constants/common';
 import { PRESETS, SCHEDULE } from '../../constants/schedule';
 import { useEngine } from '../../hooks/useEngine';
-import { spanWords, use24Hour } from './words';
+import { use24Hour } from './use24Hour';
+import { spanWords } from './words';
 
 const OFFERED = [
     { ...PRESETS.commute, icon: TrainFront },

@@ -9,7 +9,8 @@ import { useEngine } from '../../hooks/useEngine';
 import { useStack } from '../../hooks/useStack';
 import type { TimeRange } from '../../storage/documents';
 import { SPACE, themed } from '../../theme';
-import { rangeWords, spanWords, use24Hour, withOvernight } from './words';
+import { use24Hour } from './use24Hour';
+import { rangeWords, spanWords, withOvernight } from './words';
 
 interface RangeRowProps {
     range: TimeRange;

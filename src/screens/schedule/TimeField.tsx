@@ -8,7 +8,7 @@ import { HALVES, parseTime, type TypedTime, typedTime } from '../../engine/time/
 import { DAY_MINUTES } from '../../storage/documents';
 import { FONTS, RADIUS, SPACE, themed, usePalette } from '../../theme';
 import { FieldError } from './FieldError';
-import { use24Hour } from './words';
+import { use24Hour } from './use24Hour';
 
 interface TimeFieldProps {
     label: string;

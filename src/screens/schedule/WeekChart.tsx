@@ -5,7 +5,7 @@ import { timeOfDay } from '../../engine/time/clockTime';
 import { endOf } from '../../engine/time/week';
 import { DAY_MINUTES, type TimeRange, WEEK } from '../../storage/documents';
 import { themed } from '../../theme';
-import { use24Hour } from './words';
+import { use24Hour } from './use24Hour';
 
 const MARKED_HOURS = [6, 12, 18];
 const NAME_WIDTH = 36;

@@ -3,7 +3,8 @@ import { Text } from '../../components/Text';
 import { RANGE_EDITOR } from '../../constants/schedule';
 import { useEngine } from '../../hooks/useEngine';
 import type { ScreenProps } from '../../navigation/routes';
-import { rangeWords, use24Hour } from './words';
+import { use24Hour } from './use24Hour';
+import { rangeWords } from './words';
 
 export function DeleteRangeDialog({ route, navigation }: ScreenProps<'DeleteRange'>) {
     const { range } = route.params;

@@ -7,7 +7,7 @@ import { draftOf, type RangeDraft, readDraft } from '../../engine/time/rangeDraf
 import { useEngine } from '../../hooks/useEngine';
 import { useInsteadOfBack } from '../../hooks/useInsteadOfBack';
 import type { ScreenProps } from '../../navigation/routes';
-import { use24Hour } from './words';
+import { use24Hour } from './use24Hour';
 
 type Field = keyof RangeDraft;
 

@@ -3,10 +3,7 @@ import { hasSchedule } from '../../engine/inputs/schedule';
 import type { State } from '../../engine/state';
 import { timeOfDay } from '../../engine/time/clockTime';
 import { endOf } from '../../engine/time/week';
-import { useEngineState } from '../../hooks/useEngine';
 import { DAY_MINUTES, type TimeRange } from '../../storage/documents';
-
-export const use24Hour = () => useEngineState(state => state.phone.uses24Hour);
 
 export const lacksPermission = (state: State) => hasSchedule(state) && !state.phone.canOverlay;
 
