@@ -81,14 +81,10 @@ export const PRIVATE_APPS = {
     exposed: 'Your private apps are not guarded',
     why: 'Sidelong can tell which app is in front only while Full cover is on.',
     turnOn: 'Set up Full cover',
-    splitScreen: {
-        title: 'Split screen',
-        detail: 'Android names only the app used last. A private app beside it stays covered only while it goes on drawing.',
-    },
-    recents: (seconds: number) => ({
-        title: 'Recents',
-        detail: `The cover stays for ${seconds}\u00a0s when you go Home or to Recents. After that, the app’s card can show.`,
-    }),
+    splitScreen:
+        'In split screen, Android names only the app used last. A private app beside it stays covered only if it goes on drawing.',
+    recents: (seconds: number) =>
+        `Going Home or to Recents keeps the cover for ${seconds}\u00a0s. After that, the app’s card in Recents can show.`,
     clear: 'Clear all rules',
     clearing: { title: 'Clear all rules?', body: 'Every app will follow the Screen Guard switch.', confirm: 'Clear' },
 };

@@ -71,6 +71,7 @@ export const PATTERNS = {
 export const SIDE_CHECK = {
     title: 'Side check',
     subtitle: 'See how your screen looks from the side',
+    strength: 'This page has the guard’s full strength',
     steps: [
         'Hold the phone at arm’s length.',
         'Turn it to the angle a neighbour would see.',

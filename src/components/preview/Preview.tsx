@@ -4,7 +4,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { PREVIEW } from '../../constants/guard';
-import { useSize } from '../../hooks/useLayout';
+import { useLayout, useSize } from '../../hooks/useLayout';
 import { useProtection } from '../../hooks/useProtection';
 import { SPACE, TARGET } from '../../theme';
 import { Adjustable } from '../Adjustable';
@@ -67,16 +67,21 @@ function Comparison(effect: EffectProps) {
 }
 
 interface PreviewProps extends Pick<EffectProps, 'profile'> {
-    lines?: number;
+    /** Shows one more message, where the screen has the height for it. */
+    tall?: boolean;
 }
 
 /** Sample content, as it is on one side of a divider and under the true cover on the other. */
-export const Preview = memo(({ profile, lines = 3 }: PreviewProps) => (
-    <Stage style={{ height: chatHeight(lines) + TAG_ROOM }}>
-        <SampleChat lines={lines} />
-        <Comparison profile={profile} band={aroundMessages(1, lines - 2)} />
-    </Stage>
-));
+export const Preview = memo(({ profile, tall }: PreviewProps) => {
+    const { landscape } = useLayout();
+    const lines = tall && !landscape ? 4 : 3;
+    return (
+        <Stage style={{ height: chatHeight(lines) + TAG_ROOM }}>
+            <SampleChat lines={lines} />
+            <Comparison profile={profile} band={aroundMessages(1, lines - 2)} />
+        </Stage>
+    );
+});
 
 const styles = StyleSheet.create({
     clip: { flex: 1, overflow: 'hidden' },

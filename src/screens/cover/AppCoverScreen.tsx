@@ -49,7 +49,7 @@ export function AppCoverScreen({ navigation, route }: ScreenProps<'AppCover'>) {
             title={label}
             subtitle={APP_COVER.subtitle}
             onBack={navigation.goBack}
-            lead={<Preview profile={previewed} lines={4} />}>
+            lead={<Preview profile={previewed} tall />}>
             <Card>
                 <RadioRows
                     label={APP_COVER.label(label)}

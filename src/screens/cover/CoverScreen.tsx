@@ -7,6 +7,7 @@ import { SwitchRow } from '../../components/Row';
 import { Segmented } from '../../components/Segmented';
 import { COVER } from '../../constants/cover';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
+import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../navigation/routes';
 import { type CoverShape, EDGES } from '../../storage/documents';
 import { BandPreview } from './BandPreview';
@@ -16,6 +17,7 @@ import { ShapeChoice, SurroundChoice } from './ShapeChoice';
 
 export function CoverScreen({ navigation }: ScreenProps<'Cover'>) {
     const { settings } = useEngine();
+    const { landscape } = useLayout();
     const now = useEngineState(({ settings: { cover } }) => ({
         shape: cover.shape,
         handleEdge: cover.handleEdge,
@@ -24,6 +26,12 @@ export function CoverScreen({ navigation }: ScreenProps<'Cover'>) {
     const windowed = now.shape !== 'whole';
     const setShape = (shape: CoverShape) =>
         settings.save('cover', shape === 'whole' ? { shape } : { shape, windowShape: shape });
+    const choice = (
+        <>
+            <PermissionNotice permission="overlay" />
+            <ShapeChoice value={now.shape} onChange={setShape} />
+        </>
+    );
     return (
         <Page
             title={COVER.title}
@@ -31,12 +39,12 @@ export function CoverScreen({ navigation }: ScreenProps<'Cover'>) {
             onBack={navigation.goBack}
             lead={
                 <>
-                    <PermissionNotice permission="overlay" />
-                    <ShapeChoice value={now.shape} onChange={setShape} />
-                    {windowed ? <BandPreview /> : <Preview lines={4} />}
-                    <Hint>{windowed ? COVER.windowDetail : COVER.wholeDetail}</Hint>
+                    {!landscape && choice}
+                    {windowed ? <BandPreview /> : <Preview tall />}
                 </>
             }>
+            {landscape && choice}
+            <Hint>{windowed ? COVER.windowDetail : COVER.wholeDetail}</Hint>
             <SurroundChoice value={now.shape} onChange={setShape} />
             <FullCoverNotice />
             <FullCoverCard />

@@ -2,20 +2,19 @@ import { memo } from 'react';
 import { AppIcon } from '../../components/apps/AppIcon';
 import { AppList, type AppRowProps } from '../../components/apps/AppList';
 import { IconButton } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Heading } from '../../components/Heading';
-import { Clock, Columns2, Trash2 } from '../../components/icons';
+import { Trash2 } from '../../components/icons';
 import { PermissionNotice } from '../../components/PermissionNotice';
-import { LinkRow, Row } from '../../components/Row';
+import { LinkRow } from '../../components/Row';
 import { PRIVATE_APPS } from '../../constants/cover';
 import { withMarkedApps } from '../../engine/apps/list';
-import { RECENTS_MS } from '../../engine/inputs/frontApp';
 import { useEngineState } from '../../hooks/useEngine';
 import { useInstalledApps } from '../../hooks/useInstalledApps';
 import { useStack } from '../../hooks/useStack';
 import type { ScreenProps } from '../../navigation/routes';
 import { AppCoverLink } from './AppCoverLink';
 import { FullCoverNotice } from './FullCoverNotice';
+import { Limits } from './Limits';
 
 const TONES = { always: 'good', never: 'caution' } as const;
 
@@ -51,10 +50,7 @@ export function PrivateAppsScreen({ navigation }: ScreenProps<'PrivateApps'>) {
             </Heading>
             <PermissionNotice permission="overlay" />
             <FullCoverNotice invite />
-            <Card>
-                <Row icon={Columns2} {...PRIVATE_APPS.splitScreen} />
-                <Row icon={Clock} {...PRIVATE_APPS.recents(RECENTS_MS / 1000)} />
-            </Card>
+            <Limits />
         </AppList>
     );
 }

@@ -18,7 +18,7 @@ export function DimScreen() {
     const chosenTint = useEngineState(state => state.settings.dim.tint);
     const withGuard = useEngineState(state => hasDim(state.settings.guard.mode));
     return (
-        <Page title={DIM.title} subtitle={DIM.subtitle} lead={<Preview lines={4} />}>
+        <Page title={DIM.title} subtitle={DIM.subtitle} lead={<Preview tall />}>
             <MissingLayerNotice layer="dim" />
             <Card>
                 <Block>

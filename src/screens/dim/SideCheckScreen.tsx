@@ -54,7 +54,7 @@ export function SideCheckScreen({ navigation }: ScreenProps<'SideCheck'>) {
         <View style={styles.fill}>
             <Page
                 title={SIDE_CHECK.title}
-                subtitle={SIDE_CHECK.subtitle}
+                subtitle={SIDE_CHECK.strength}
                 onBack={navigation.goBack}
                 lead={<Specimen {...secret} />}>
                 {split && windowed && <Notice {...SIDE_CHECK.split} />}

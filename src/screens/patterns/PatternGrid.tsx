@@ -1,10 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Check } from '../../components/icons';
+import { PictureRadio } from '../../components/PictureRadio';
 import { SceneView } from '../../components/SceneView';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { PATTERNS } from '../../constants/guard';
 import { patternTile } from '../../engine/outputs/scene/patterns';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
@@ -41,23 +38,14 @@ export function PatternGrid() {
     return (
         <View role="radiogroup" aria-label={PATTERNS.pattern} style={styles.grid}>
             {PATTERN_IDS.map(patternId => (
-                <Touchable
+                <PictureRadio
                     key={patternId}
-                    role="radio"
                     label={PATTERNS.names[patternId]}
-                    aria-checked={patternId === chosen}
+                    chosen={patternId === chosen}
                     onPress={() => settings.save('pattern', { patternId })}
-                    style={[styles.tile, cramped && styles.wide, patternId === chosen && styles.chosen]}>
+                    style={[styles.tile, cramped && styles.wide]}>
                     <Swatch id={patternId} />
-                    <Text variant="label" maxFontSizeMultiplier={1.8} style={styles.name}>
-                        {PATTERNS.names[patternId]}
-                    </Text>
-                    {patternId === chosen && (
-                        <View style={styles.tick}>
-                            <Icon glyph={Check} ink="onBrand" size={14} />
-                        </View>
-                    )}
-                </Touchable>
+                </PictureRadio>
             ))}
         </View>
     );
@@ -65,25 +53,7 @@ export function PatternGrid() {
 
 const useStyles = themed(palette => ({
     grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-    tile: {
-        flexGrow: 1,
-        flexBasis: '28%',
-        padding: 6,
-        borderWidth: 1,
-        borderRadius: RADIUS.card,
-        borderColor: palette.line,
-        backgroundColor: palette.surface,
-    },
+    tile: { flexGrow: 1, flexBasis: '28%' },
     wide: { flexBasis: '40%' },
-    chosen: { padding: 5, borderWidth: 2, borderColor: palette.brand },
     swatch: { height: SWATCH_HEIGHT, overflow: 'hidden', borderRadius: RADIUS.inner, backgroundColor: SAMPLE.swatch },
-    name: { marginTop: SPACE.sm, marginBottom: 2, marginLeft: SPACE.xs },
-    tick: {
-        position: 'absolute',
-        top: 9,
-        right: 9,
-        padding: SPACE.xs,
-        borderRadius: RADIUS.round,
-        backgroundColor: palette.brand,
-    },
 }));
