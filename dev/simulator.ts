@@ -8,9 +8,12 @@ import { iconUri } from './ui/AppIcon';
 
 let installed: InstalledApp;
 
+export const COMPUTER_ZONE = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
 /** The page's one phone. */
 export const phone = createPhone(ports => installed.startProcess(ports), {
     dark: matchMedia('(prefers-color-scheme: dark)').matches,
+    timeZone: COMPUTER_ZONE,
     ...loadPhoneData(),
     time: realTime(),
     iconFor: iconUri,

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { PhoneChoice } from '../page/settings';
 import { appFacts, PACKAGES } from '../phone';
 import type { SettingsPage } from '../phone/state';
 import { phone, useNotes, usePhone } from '../simulator';
@@ -15,6 +16,7 @@ const TITLES: Record<Kind, string> = {
     listener: 'Notification access',
     fullCover: 'Accessibility',
     notifications: 'Notifications',
+    battery: 'Battery',
     appInfo: 'App info',
 };
 
@@ -86,8 +88,24 @@ function AlertStyle({ packageName }: { packageName: string }) {
     );
 }
 
+function Battery() {
+    return (
+        <>
+            <Intro packageName={PACKAGES.sidelong} />
+            <PhoneChoice
+                name="batteryRestricted"
+                label="Battery use"
+                values={[false, true]}
+                format={restricted => (restricted ? 'Restricted' : 'Optimised')}
+            />
+            <p className="app-note">A restricted app cannot work in the background.</p>
+        </>
+    );
+}
+
 function AppInfo() {
     const [asking, setAsking] = useState(false);
+    const forceStopped = usePhone(state => state.forceStopped);
     const clear = () => {
         phone.clearAppStorage();
         setAsking(false);
@@ -95,7 +113,10 @@ function AppInfo() {
     return (
         <>
             <Intro packageName={PACKAGES.sidelong} />
-            <Links kinds={['notifications', 'overlay']} />
+            <Links kinds={['notifications', 'overlay', 'battery']} />
+            <button className="row" disabled={forceStopped} onClick={phone.forceStop}>
+                Force stop
+            </button>
             <button className="row" onClick={() => setAsking(true)}>
                 Clear storage
             </button>
@@ -126,6 +147,9 @@ function Page({ kind, packageName }: SettingsPage) {
         ) : (
             <AlertStyle packageName={packageName} />
         );
+    }
+    if (kind === 'battery') {
+        return <Battery />;
     }
     return kind === 'appInfo' ? <AppInfo /> : <Access permission={kind} />;
 }

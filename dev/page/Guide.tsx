@@ -28,7 +28,7 @@ const STEPS: Step[] = [
     {
         title: 'Turn it off from the shade',
         how: 'Click the phone’s status bar, then Off on Sidelong’s notification. It shows only if you let Sidelong post.',
-        isDone: (state, before) => state.shadeOpen && before.scene !== null && state.scene === null,
+        isDone: (state, before) => state.lastAction === 'off' && before.scene !== null && state.scene === null,
     },
     {
         title: 'Tip or shake the phone',

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useFrame, usePhone } from '../simulator';
 import { AlertControls } from './AlertControls';
+import { AppControls } from './AppControls';
 import { FaultControls, hasFaults } from './FaultControls';
 import { MotionControls } from './MotionControls';
 import { PhoneControls } from './PhoneControls';
@@ -10,6 +11,7 @@ const SECTIONS = {
     Phone: PhoneControls,
     Motion: MotionControls,
     Alerts: AlertControls,
+    Apps: AppControls,
     System: SystemControls,
     Faults: FaultControls,
 };

@@ -1,11 +1,9 @@
 import { MIN_APPS } from '../phone/apps';
 import { SCREEN_HEIGHTS } from '../phone/state';
 import { phone, usePhoneFields } from '../simulator';
-import { Action, Choice, Group, Switch } from '../ui/controls';
+import { Choice, Group, Switch } from '../ui/controls';
+import { ClockControls } from './ClockControls';
 import { PhoneChoice, PhoneSwitch } from './settings';
-
-const HOUR_MS = 3_600_000;
-const JUMPS = { '30 s': 30_000, '2 min': 120_000, '1 hour': HOUR_MS, '1 day': 24 * HOUR_MS };
 
 export function PhoneControls() {
     const { screenOn, width } = usePhoneFields('screenOn', 'width');
@@ -32,19 +30,7 @@ export function PhoneControls() {
                 />
                 <PhoneChoice name="fontScale" label="Text size" values={[1, 1.3, 2]} format={by => `${by * 100} %`} />
             </Group>
-            <Group title="Move time forward">
-                <div className="actions four">
-                    {Object.entries(JUMPS).map(([label, ms]) => (
-                        <Action key={label} label={`+${label}`} onPress={() => phone.skip(ms)} />
-                    ))}
-                </div>
-            </Group>
-            <Group title="Set the clock" note="This changes the date without letting any time pass.">
-                <div className="actions">
-                    <Action label="A day back" onPress={() => phone.shiftClock(-JUMPS['1 day'])} />
-                    <Action label="A day ahead" onPress={() => phone.shiftClock(JUMPS['1 day'])} />
-                </div>
-            </Group>
+            <ClockControls />
         </>
     );
 }

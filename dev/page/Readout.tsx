@@ -1,10 +1,16 @@
 import type { PhoneState } from '../phone';
-import { appState, statusOf, touchFate, visibleScene } from '../phone/rules';
+import { appState, touchFate, visibleScene } from '../phone/rules';
 import { usePhone } from '../simulator';
 
 const APP = { visible: 'On screen', hidden: 'In the background', closed: 'No Activity' };
 const TOUCHES = { passes: 'Pass through', blocked: 'Blocked', caught: 'Caught' };
-const LISTENER = { denied: 'No access', granted: 'Not bound', connected: 'Connected' };
+
+function binding(granted: boolean, bound: boolean): string {
+    if (!granted) {
+        return 'No access';
+    }
+    return bound ? 'Connected' : 'Not bound';
+}
 
 function windowOf(state: PhoneState): string {
     if (!state.scene) {
@@ -16,14 +22,33 @@ function windowOf(state: PhoneState): string {
     return state.scene.host === 'overlay' ? 'App overlay' : 'Accessibility';
 }
 
+function processOf(state: PhoneState): string {
+    if (state.pid === null) {
+        return state.forceStopped ? 'Force-stopped' : 'Not running';
+    }
+    return state.invisibleActivity ? 'Invisible Activity' : APP[appState(state)];
+}
+
+function serviceOf({ notice, restarting }: PhoneState): string {
+    if (restarting) {
+        return 'Restarting';
+    }
+    return notice ? 'Running' : 'Stopped';
+}
+
 const readings = (state: PhoneState) => ({
-    Process: state.pid === null ? 'Not running' : APP[appState(state)],
+    Process: processOf(state),
     Window: windowOf(state),
-    Touches: TOUCHES[touchFate(state)],
-    Service: state.notice ? 'Running' : 'Stopped',
+    Touches: visibleScene(state)?.band?.takesTouches ? 'Pass in the band only' : TOUCHES[touchFate(state)],
+    Backlight: visibleScene(state)?.backlight ? 'Lowest' : 'Phone’s own',
+    Service: serviceOf(state),
+    Alarm: state.alarmAt === null ? 'None' : 'Set',
     Sensor: state.sensorRate ? `${state.sensorRate} Hz` : 'Off',
-    Listener: LISTENER[statusOf(state).listener],
+    Listener: binding(state.granted.includes('listener'), state.listenerBound),
+    'Full cover': binding(state.granted.includes('fullCover'), state.fullCoverBound),
 });
+
+export type Reading = keyof ReturnType<typeof readings>;
 
 export function Readout() {
     const values = usePhone(readings);

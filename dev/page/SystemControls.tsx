@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { type Permission, PERMISSIONS } from '../phone';
 import { factoryReset, phone, usePhoneFields } from '../simulator';
 import { Action, Group, Switch } from '../ui/controls';
-import { Download, Power, Trash, X } from '../ui/icons';
-import { PhoneSwitch } from './settings';
+import { Bug, Download, OctagonX, Power, Trash, X } from '../ui/icons';
+import { PhoneChoice, PhoneSwitch } from './settings';
 
 const PERMISSION_NAMES: Record<Permission, string> = {
     overlay: 'Display over other apps',
@@ -12,10 +12,13 @@ const PERMISSION_NAMES: Record<Permission, string> = {
     fullCover: 'Accessibility service',
 };
 
+const RESTARTS = { allowed: 'Allowed', refused: 'Refused', never: 'Never' };
+
 export function SystemControls() {
-    const { granted, pid, hasScreenLock, hasFingerprint } = usePhoneFields(
+    const { granted, pid, forceStopped, hasScreenLock, hasFingerprint } = usePhoneFields(
         'granted',
         'pid',
+        'forceStopped',
         'hasScreenLock',
         'hasFingerprint',
     );
@@ -25,6 +28,8 @@ export function SystemControls() {
             <Group title="Process">
                 <div className="actions">
                     <Action icon={X} label="Kill Sidelong" disabled={pid === null} onPress={phone.kill} />
+                    <Action icon={Bug} label="Crash Sidelong" disabled={pid === null} onPress={phone.crash} />
+                    <Action icon={OctagonX} label="Force stop" disabled={forceStopped} onPress={phone.forceStop} />
                     <Action icon={Download} label="Update Sidelong" onPress={phone.update} />
                     <Action icon={Power} label="Reboot" onPress={phone.reboot} />
                     <Action
@@ -40,12 +45,24 @@ export function SystemControls() {
                         <Action label="Erase everything" onPress={factoryReset} />
                     </div>
                 )}
+                <PhoneChoice
+                    name="restarts"
+                    label="Sticky restart"
+                    values={['allowed', 'refused', 'never']}
+                    format={value => RESTARTS[value]}
+                />
+                <PhoneSwitch
+                    name="batteryRestricted"
+                    label="Restricted battery use"
+                    hint="No service or alarm in the background"
+                />
             </Group>
             <Group title="Sidelong’s permissions">
                 {PERMISSIONS.map(permission => (
                     <Switch
                         key={permission}
                         label={PERMISSION_NAMES[permission]}
+                        hint={permission === 'post' ? 'On Android 16, losing it kills the process' : undefined}
                         on={granted.includes(permission)}
                         onChange={on => (on ? phone.grant(permission, { force: true }) : phone.revoke(permission))}
                     />

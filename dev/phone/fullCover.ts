@@ -1,5 +1,6 @@
 import type { Cancel, FullCoverService } from '../../src/engine/ports';
 import { type Device, REBIND_MS } from './device';
+import { focusOtherHalf } from './navigation';
 import { revoke } from './permissions';
 import type { AppProcess } from './process';
 import { appsOnScreen, isInUse } from './rules';
@@ -56,9 +57,15 @@ export function fullCoverActions(device: Device) {
             device.set({ fullCoverStuck: true });
             device.unbindFullCover();
         },
-        /** A tap or a scroll, which is a sign of life even from a still app. */
+        /** A tap or a scroll. It takes the focus in a split screen, and is a sign of life even from a still app. */
         touchApp(packageName: string = device.state.front) {
-            if (device.process && appsOnScreen(device.state).includes(packageName)) {
+            if (!appsOnScreen(device.state).includes(packageName)) {
+                return;
+            }
+            if (packageName !== device.state.front) {
+                focusOtherHalf(device);
+            }
+            if (device.process) {
                 sendSignOfLife(device.process, packageName);
             }
         },

@@ -47,6 +47,13 @@ export function openPage(device: Device, page: SettingsPage | null) {
     launch(device, PACKAGES.settings);
 }
 
+/** No window comes or goes, so no event is sent. */
+export function focusOtherHalf(device: Device) {
+    if (device.state.split) {
+        device.set({ front: successorOf(device.state, device.state.front), keyboardOpen: false });
+    }
+}
+
 /** Moving between apps and the system's own windows. */
 export function navigationActions(device: Device) {
     const goHome = () => launch(device, PACKAGES.launcher);
@@ -90,12 +97,7 @@ export function navigationActions(device: Device) {
             const splits = front !== packageName && ![front, packageName].includes(PACKAGES.launcher);
             launch(device, packageName, { split: splits ? [front, packageName] : null });
         },
-        /** No window comes or goes, so no event is sent. */
-        focusOtherHalf() {
-            if (device.state.split) {
-                device.set({ front: successorOf(device.state, device.state.front), keyboardOpen: false });
-            }
-        },
+        focusOtherHalf: () => focusOtherHalf(device),
         /** The half with the focus takes the whole screen. Android says nothing of the other's going. */
         leaveSplit: () => device.set({ split: null }),
         /** An Activity that leaves the app in view beneath it: the system's, or that of a password manager. */

@@ -41,9 +41,10 @@ function phonePort(process: AppProcess): Phone {
             return status;
         },
         onEvents: handle => process.call('phone.onEvents', () => process.listen(handle)),
+        // No public intent opens one app's battery use. App info has it one tap away.
         openPage: kind =>
             process.request('phone.openPage', 'pages', () =>
-                openPage(device, { kind, packageName: PACKAGES.sidelong }),
+                openPage(device, { kind: kind === 'battery' ? 'appInfo' : kind, packageName: PACKAGES.sidelong }),
             ),
         openNotificationSettings: packageName =>
             process.request('phone.openNotificationSettings', 'pages', () =>

@@ -81,6 +81,7 @@ export function serviceActions(device: Device) {
             if (!action) {
                 return false;
             }
+            device.set({ lastAction: command });
             device.exempt('service');
             // From Android 12 a button starts an Activity of Notifee's, and that closes the shade.
             if (device.state.android === 16) {

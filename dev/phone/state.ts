@@ -1,4 +1,4 @@
-import type { NotificationFacts, Zone } from '../../src/engine/events';
+import type { Command, NotificationFacts, Zone } from '../../src/engine/events';
 import type { Rotation } from '../../src/engine/motion/sample';
 import type {
     QuickMethod,
@@ -188,6 +188,8 @@ export interface PhoneState extends PhoneData, BootState, ProcessState {
     roll: number;
     /** What moves the phone, besides how it is held. */
     moving: 'shake' | 'recording' | null;
+    /** The button last pressed on one of Sidelong's notifications. */
+    lastAction: Command | null;
     toasts: readonly string[];
     haptics: number;
     /** What the app reported, and what its event handlers threw. */
@@ -296,6 +298,7 @@ export const NEW_PHONE: PhoneState = {
     pitch: READING_PITCH,
     roll: 0,
     moving: null,
+    lastAction: null,
     toasts: [],
     haptics: 0,
     errors: [],

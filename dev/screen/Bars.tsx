@@ -1,4 +1,5 @@
 import { PACKAGES } from '../phone';
+import { visibleNotices } from '../phone/rules';
 import { phone, useFrame, usePhone } from '../simulator';
 import { AppIcon } from '../ui/AppIcon';
 import { BatteryFull, ChevronDown, ChevronLeft, Circle, Square, Wifi } from '../ui/icons';
@@ -11,21 +12,23 @@ const MAX_ICONS = 4;
 /** The status bar, which opens the shade, and the three navigation buttons. */
 export function Bars() {
     const barStyle = useFrame(frame => frame.barStyle);
-    const { shadeOpen, keyguard, overSidelong } = usePhone(state => ({
+    const { shadeOpen, keyguard, overSidelong, appDark } = usePhone(state => ({
         shadeOpen: state.shadeOpen,
         keyguard: state.keyguard,
-        overSidelong: state.front === PACKAGES.sidelong && !state.shadeOpen && !state.keyguard && !state.call,
+        overSidelong:
+            state.front === PACKAGES.sidelong && !(state.shadeOpen || state.keyguard || state.call || state.split),
+        appDark: state.appDark ?? state.dark,
     }));
-    const senders = usePhone(({ notice, replacements, granted, shade }) => {
-        const ours = granted.includes('post') && (notice || replacements.length > 0) ? [PACKAGES.sidelong] : [];
-        return [...new Set([...ours, ...shade.map(({ facts }) => facts.app.packageName)])].slice(0, MAX_ICONS);
+    const senders = usePhone(state => {
+        const ours = visibleNotices(state).length + state.replacements.length > 0 ? [PACKAGES.sidelong] : [];
+        return [...new Set([...ours, ...state.shade.map(({ facts }) => facts.app.packageName)])].slice(0, MAX_ICONS);
     });
-    const ink = overSidelong ? barStyle : undefined;
+    const buttonStyle = appDark ? 'light-content' : 'dark-content';
     return (
         <>
             <button
                 className="status-bar"
-                data-ink={ink}
+                data-ink={overSidelong ? barStyle : undefined}
                 aria-label="Notification shade"
                 aria-expanded={shadeOpen}
                 onClick={shadeOpen ? phone.closeShade : phone.openShade}
@@ -42,7 +45,11 @@ export function Bars() {
                     <BatteryFull size={17} />
                 </span>
             </button>
-            <nav className="nav-bar" data-ink={ink} aria-label="System navigation" onMouseDown={keepFocus}>
+            <nav
+                className="nav-bar"
+                data-ink={overSidelong ? buttonStyle : undefined}
+                aria-label="System navigation"
+                onMouseDown={keepFocus}>
                 <button aria-label="Back" title="Back" onClick={pressBack}>
                     <ChevronLeft size={20} />
                 </button>

@@ -2,9 +2,10 @@ import { appFacts, PACKAGES } from '../phone';
 import { phone, usePhone, usePhoneFields } from '../simulator';
 import { AppIcon } from '../ui/AppIcon';
 import { ShortcutButton } from './ShortcutButton';
+import { SidelongIcon } from './SidelongIcon';
 import { Time } from './Time';
 
-const { mail, calendar, cafe, clock, dialer, settings, messages, bank, photos, sidelong } = PACKAGES;
+const { mail, calendar, cafe, clock, dialer, settings, messages, bank, photos } = PACKAGES;
 
 const icon = (packageName: string) => (
     <button
@@ -27,7 +28,10 @@ export function Launcher() {
                 </header>
                 <ShortcutButton kind="widget" added={widgetAdded} face={widget} onPress={phone.tapWidget} />
                 <div className="app-grid">{[dialer, mail, calendar, clock, cafe, settings].map(icon)}</div>
-                <div className="app-grid dock">{[messages, bank, photos, sidelong].map(icon)}</div>
+                <div className="app-grid dock">
+                    {[messages, bank, photos].map(icon)}
+                    <SidelongIcon />
+                </div>
             </section>
         )
     );

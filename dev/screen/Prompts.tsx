@@ -4,7 +4,7 @@ import type { Prompt } from '../phone/state';
 import { phone } from '../simulator';
 import { AppIcon } from '../ui/AppIcon';
 import { Dialog } from '../ui/Dialog';
-import { FingerprintPattern } from '../ui/icons';
+import { FingerprintPattern, KeyRound } from '../ui/icons';
 import { PinPad } from '../ui/PinPad';
 
 const TRIES_BEFORE_LOCKOUT = 5;
@@ -45,6 +45,19 @@ function Authentication({ kind, title }: Prompt) {
                 {failures > 0 && 'Wrong PIN. '}This phone’s PIN is {DEVICE_PIN}
             </p>
             <PinPad onComplete={pin => (pin === DEVICE_PIN ? accept() : fail())} />
+        </Dialog>
+    );
+}
+
+/** Another app's Activity, which leaves the app in front in view beneath it. */
+export function SignInSheet() {
+    return (
+        <Dialog
+            sheet
+            title="Use your saved password?"
+            picture={<KeyRound size={28} />}
+            actions={{ 'Not now': phone.closeSheet, Continue: phone.closeSheet }}>
+            <p>sam@example.com</p>
         </Dialog>
     );
 }

@@ -11,19 +11,20 @@ import { Keyguard } from './Keyguard';
 import { Launcher } from './Launcher';
 import { OverlayWindow } from './OverlayWindow';
 import { HeadsUp, Toast } from './Popups';
-import { Prompts } from './Prompts';
+import { Prompts, SignInSheet } from './Prompts';
 import { Shade } from './Shade';
 import { Tasks } from './Tasks';
 
 /** The phone's display. Its windows are listed from the bottom up, in Android's order. */
 export function Screen() {
     const size = usePhone(displaySize);
-    const { screenOn, keyguard, call, shadeOpen, prompt } = usePhoneFields(
+    const { screenOn, keyguard, call, shadeOpen, prompt, sheet } = usePhoneFields(
         'screenOn',
         'keyguard',
         'call',
         'shadeOpen',
         'prompt',
+        'sheet',
     );
     const starting = useFrame(frame => !frame.app);
     const failed = useFrame(frame => frame.failed);
@@ -32,11 +33,12 @@ export function Screen() {
         <section className="screen" aria-label="Phone screen" style={style}>
             <div className="layer" inert={!screenOn || starting}>
                 <div className="layer apps" inert={keyguard || shadeOpen || call !== null || prompt !== null}>
-                    <div className="desktop">
+                    <div className="desktop" inert={sheet !== null}>
                         <Launcher />
                         <Tasks />
                     </div>
                     <Keyboard />
+                    {sheet && <SignInSheet />}
                 </div>
                 {call && <Call ringing={call === 'ringing'} />}
                 <OverlayWindow host="overlay" />

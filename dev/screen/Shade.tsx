@@ -1,4 +1,5 @@
 import { PACKAGES } from '../phone';
+import { visibleNotices } from '../phone/rules';
 import { phone, usePhone, usePhoneFields } from '../simulator';
 import { Moon, RotateCw, Settings } from '../ui/icons';
 import { Notice } from './Notice';
@@ -31,7 +32,7 @@ function QuickSettings() {
 
 export function Shade() {
     const { shade, replacements } = usePhoneFields('shade', 'replacements');
-    const notice = usePhone(state => (state.granted.includes('post') ? state.notice : null));
+    const ours = usePhone(visibleNotices);
     const clearable = replacements.length > 0 || shade.some(({ facts }) => facts.clearable);
     return (
         <section
@@ -40,8 +41,9 @@ export function Shade() {
             onClick={event => event.target === event.currentTarget && phone.closeShade()}>
             <QuickSettings />
             <div className="notices">
-                {notice && (
+                {ours.map((notice, index) => (
                     <Notice
+                        key={index}
                         packageName={PACKAGES.sidelong}
                         title={notice.title}
                         text={notice.body}
@@ -52,7 +54,7 @@ export function Shade() {
                             </button>
                         ))}
                     </Notice>
-                )}
+                ))}
                 {replacements.map(({ slot, title }) => (
                     <Notice
                         key={slot}
@@ -74,7 +76,7 @@ export function Shade() {
                         Clear all
                     </button>
                 )}
-                {!notice && !clearable && shade.length === 0 && <p className="empty">No notifications</p>}
+                {!clearable && ours.length + shade.length === 0 && <p className="empty">No notifications</p>}
             </div>
         </section>
     );

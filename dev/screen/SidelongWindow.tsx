@@ -8,6 +8,7 @@ import { watchTextFields } from './textFields';
 function onLoad({ currentTarget: { contentWindow } }: SyntheticEvent<HTMLIFrameElement>) {
     if (contentWindow) {
         watchTextFields(contentWindow.document);
+        contentWindow.addEventListener('pointerdown', () => phone.touchApp(PACKAGES.sidelong), true);
         boot(contentWindow.sidelong);
     }
 }

@@ -5,7 +5,7 @@ import { Messages } from '../apps/Messages';
 import { Photos } from '../apps/Photos';
 import { SystemSettings } from '../apps/SystemSettings';
 import { appFacts, PACKAGES } from '../phone';
-import { displaySize } from '../phone/rules';
+import { appsOnScreen, displaySize } from '../phone/rules';
 import { phone, usePhone, usePhoneFields } from '../simulator';
 import { AppIcon } from '../ui/AppIcon';
 import { IconButton } from '../ui/controls';
@@ -25,9 +25,10 @@ interface TaskProps extends PropsWithChildren {
     packageName: string;
 }
 
-/** An open app: the whole screen when in front, and a card in Recents. */
+/** An open app: the whole screen or half of it when in front, and a card in Recents. */
 function Task({ packageName, children }: TaskProps) {
-    const { front, recents, recentsOpen } = usePhoneFields('front', 'recents', 'recentsOpen');
+    const { split, recents, recentsOpen } = usePhoneFields('split', 'recents', 'recentsOpen');
+    const onScreen = usePhone(state => appsOnScreen(state).includes(packageName));
     const pressedAt = useRef({ x: 0, y: 0 });
     const { label } = appFacts(packageName);
     const order = recents.indexOf(packageName);
@@ -36,7 +37,8 @@ function Task({ packageName, children }: TaskProps) {
         <section
             className="task"
             aria-label={label}
-            data-shown={recentsOpen ? order >= 0 : front === packageName}
+            data-shown={recentsOpen ? order >= 0 : onScreen}
+            data-half={onScreen ? split?.indexOf(packageName) : undefined}
             style={{ order }}>
             {recentsOpen && (
                 <header>
@@ -46,7 +48,7 @@ function Task({ packageName, children }: TaskProps) {
                 </header>
             )}
             <div className="task-card">
-                <div className="task-window" inert={front !== packageName}>
+                <div className="task-window" inert={!onScreen} onPointerDown={() => phone.touchApp(packageName)}>
                     {children}
                 </div>
                 {recentsOpen && (

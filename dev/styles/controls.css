@@ -102,11 +102,26 @@
     }
 }
 
+select {
+    height: 32px;
+    padding: 0 8px;
+    border: 0;
+    border-radius: 10px;
+    background: var(--raised);
+    color: inherit;
+    font: 12.5px var(--strong);
+    cursor: pointer;
+}
+
 .actions {
     display: grid;
     grid-template-columns: 1fr 1fr;
     gap: 8px;
     padding: 10px;
+
+    > :last-child:nth-child(odd) {
+        grid-column: 1 / -1;
+    }
 
     &.four {
         grid-template-columns: repeat(4, 1fr);

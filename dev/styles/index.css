@@ -3,6 +3,7 @@
 @import './controls.css';
 @import './page.css';
 @import './screen.css';
+@import './launcher.css';
 @import './tasks.css';
 @import './system.css';
 @import './windows.css';

@@ -85,7 +85,7 @@
     dl div {
         display: flex;
         justify-content: space-between;
-        padding: 5px 0;
+        padding: 4px 0;
         font-size: 13px;
     }
 

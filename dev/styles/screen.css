@@ -1,4 +1,4 @@
-/* The display: its bars, the launcher and the keyboard. */
+/* The display: its bars and the keyboard. */
 .screen {
     position: relative;
     overflow: clip;
@@ -136,55 +136,6 @@
     }
 }
 
-.launcher {
-    display: grid;
-    grid-template-rows: auto 1fr auto auto;
-    gap: 18px;
-    padding: calc(var(--top) + 36px) 14px calc(var(--bottom) + 6px);
-
-    .big-clock,
-    .tile {
-        margin-inline: 12px;
-    }
-
-    .tile {
-        width: 180px;
-        height: 68px;
-        border: 1px solid var(--line);
-        background: var(--surface);
-    }
-
-    .tile[aria-pressed='true'] {
-        --quiet: var(--brand);
-        border-color: var(--brand);
-        background: linear-gradient(135deg, color-mix(in srgb, var(--brand) 16%, var(--surface)), var(--surface));
-        color: var(--text);
-    }
-}
-
-.app-grid {
-    display: grid;
-    align-content: space-evenly;
-    grid-template-columns: repeat(4, 1fr);
-    gap: 16px 0;
-    padding: 0 6px;
-
-    button {
-        display: grid;
-        justify-items: center;
-        gap: 5px;
-        border-radius: 12px;
-        font-size: 12px;
-    }
-
-    &.dock {
-        align-self: end;
-        padding-block: 14px 10px;
-        border-radius: 28px;
-        background: color-mix(in srgb, var(--os-card) 50%, transparent);
-    }
-}
-
 .keyboard {
     position: relative;
     display: grid;
@@ -225,21 +176,6 @@
 }
 
 @container (orientation: landscape) {
-    .launcher {
-        grid-auto-flow: column;
-        grid-template: 1fr auto / 1fr 340px;
-        gap: 4px;
-        padding-block: var(--top) var(--bottom);
-    }
-
-    .app-grid {
-        gap: 4px 0;
-    }
-
-    .app-grid :is(img, svg) {
-        max-height: 13cqh;
-    }
-
     .keyboard {
         gap: 4px;
         padding-top: 4px;

@@ -25,20 +25,29 @@
 .tile {
     display: flex;
     align-items: center;
-    gap: 10px;
+    gap: 8px;
     min-width: 0;
-    height: 60px;
+    height: 64px;
     padding: 0 6px 0 14px;
     border-radius: 22px;
     background: var(--os-card);
     font-size: 13.5px;
     text-align: left;
-    white-space: nowrap;
 
-    span,
-    small {
+    span {
         overflow: hidden;
         text-overflow: ellipsis;
+        white-space: nowrap;
+    }
+
+    small {
+        display: -webkit-box;
+        overflow: hidden;
+        font-size: 12px;
+        line-height: 1.25;
+        white-space: normal;
+        -webkit-box-orient: vertical;
+        -webkit-line-clamp: 2;
     }
 
     &[aria-pressed='true'] {

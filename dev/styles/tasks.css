@@ -1,4 +1,4 @@
-/* Open apps, full screen or as cards in Recents. */
+/* Open apps, full screen, split or as cards in Recents. */
 .tasks {
     pointer-events: none;
 }
@@ -29,6 +29,43 @@
     width: 100%;
     height: var(--height);
     border: 0;
+}
+
+.tasks:has([data-half]) {
+    background: #000;
+}
+
+.task[data-half] {
+    --half: calc(50% + 3px);
+    --height: 100%;
+    overflow: clip;
+    border-radius: 14px;
+
+    .app {
+        overflow-y: auto;
+    }
+}
+
+@container (orientation: portrait) {
+    .task[data-half='0'] {
+        --bottom: 0px;
+        bottom: var(--half);
+    }
+
+    .task[data-half='1'] {
+        --top: 0px;
+        top: var(--half);
+    }
+}
+
+@container (orientation: landscape) {
+    .task[data-half='0'] {
+        right: var(--half);
+    }
+
+    .task[data-half='1'] {
+        left: var(--half);
+    }
 }
 
 .tasks[data-recents='true'] {

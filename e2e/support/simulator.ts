@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type {} from '../../dev/activity/contract';
+import type { Reading } from '../../dev/page/Readout';
 import { digestPin, type PhoneData, type SimulatedPhone } from '../../dev/phone';
 import { SCREEN_HEIGHTS } from '../../dev/phone/state';
 import { PHONE_KEY } from '../../dev/saved';
@@ -28,6 +29,7 @@ function phoneData({ fresh, settings = {}, pin, ...data }: Setup): Partial<Phone
     const method = settings.lock?.method ?? 'none';
     return {
         dark: false,
+        timeZone: null,
         granted: fresh ? [] : ['overlay', 'post'],
         pinDigest: pin ? digestPin(pin) : null,
         keys: method === 'none' ? [] : [method],
@@ -37,7 +39,7 @@ function phoneData({ fresh, settings = {}, pin, ...data }: Setup): Partial<Phone
     };
 }
 
-type Section = 'Phone' | 'Motion' | 'Alerts' | 'System' | 'Faults';
+type Section = 'Phone' | 'Motion' | 'Alerts' | 'Apps' | 'System' | 'Faults';
 
 /** The simulator as a person uses it. */
 export function simulatorOn(page: Page) {
@@ -74,8 +76,7 @@ export function simulatorOn(page: Page) {
         prompt: screen.getByRole('dialog'),
         /** An open app's window, by the app's name. */
         window: (name: string) => screen.getByRole('region', { name, exact: true }),
-        reading: (name: 'Process' | 'Window' | 'Touches' | 'Service' | 'Sensor' | 'Listener') =>
-            page.getByTestId(`reading-${name}`),
+        reading: (name: Reading) => page.getByTestId(`reading-${name}`),
         press,
         controls,
 
@@ -101,6 +102,15 @@ export function simulatorOn(page: Page) {
         async open(name: string) {
             await press('Home');
             await button(region('Launcher'), name).click();
+        },
+        /** Presses one of the shortcuts under a long press on Sidelong's icon. */
+        async launcherShortcut(name: string) {
+            await press('Home');
+            await button(region('Launcher'), 'Sidelong').hover();
+            await page.mouse.down();
+            await expect(screen.getByRole('menu')).toBeVisible();
+            await page.mouse.up();
+            await screen.getByRole('menuitem', { name }).click();
         },
         async openShade() {
             if (!(await shade.isVisible())) {

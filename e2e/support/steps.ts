@@ -36,7 +36,7 @@ export async function enterPin(sim: Simulator, pin: string) {
     await appButton(sim, 'Confirm').click();
 }
 
-/** Taps a button on Sidelong's notification. The shade stays open unless the app opens. */
+/** Taps a button on Sidelong's notification. On Android 16 that closes the shade. */
 export async function tapAction(sim: Simulator, name: string) {
     await sim.openShade();
     await notices(sim).getByRole('button', { name, exact: true }).click();
