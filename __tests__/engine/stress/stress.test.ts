@@ -1,8 +1,12 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
+import { PACKAGES } from '../../../dev/phone';
 import { EVERYTHING, newPhone, WITH_PIN } from '../phones';
 import { isShortcut, play, startingSettings, steps } from './moves';
-import { createLedger, phoneAgreesWithEngine, protections, storageHoldsNoSecret, windowIsSafe } from './promises';
+import { phoneAgreesWithEngine, protections, windowIsSafe } from './promises';
+import { recovers } from './recovers';
+import { createLedger, storageHoldsNoSecret, watchIntents } from './stored';
+import { wordsAreTrue } from './words';
 
 const RUNS = Number(process.env.STRESS_RUNS ?? 2000);
 const SEED = Number(process.env.STRESS_SEED ?? 1);
@@ -23,59 +27,77 @@ async function settle(phone) {
     assert.fail('the phone never settles');
 }
 
-async function run(settings, android, granted, hasPin, sequence) {
+async function run({ settings, android, granted, hasPin, sequence, lastApp }) {
     const phone = newPhone(
         { ...settings, lock: { pinSet: hasPin } },
         { android, granted, tileAdded: true, ...(hasPin && WITH_PIN) },
     );
     const ledger = createLedger();
-    let unsafe = null;
-    phone.store.subscribe(() => {
+    const intents = watchIntents(phone);
+    let broken = null;
+    let before = phone.state;
+    phone.store.subscribe(state => {
         try {
+            intents.check(state, before);
             windowIsSafe(phone);
         } catch (error) {
-            unsafe ??= error;
+            broken ??= error;
         }
+        before = state;
     });
-    phone.openApp();
-    await settle(phone);
 
+    async function check() {
+        await settle(phone);
+        assert.ifError(broken);
+        assert.deepEqual([...phone.state.misuse], []);
+        storageHoldsNoSecret(phone);
+        ledger.check(phone);
+        if (phone.running && !phone.state.faults.events?.fail) {
+            phoneAgreesWithEngine(phone);
+            wordsAreTrue(phone);
+        }
+    }
+
+    phone.openApp();
+    await check();
     for (const { moves, gapMs } of sequence) {
         // Settings that are read late replace the defaults, whatever the command.
-        const locked = phone.running && phone.engineState().lock.locked && !phone.engineState().storage.unreadable[0];
+        const engine = phone.running && phone.engineState();
+        const locked = engine && phone.state.pinDigest && engine.lock.locked && engine.storage.unreadable.length === 0;
         const held = locked && moves.every(isShortcut) && protections(phone);
         const { pid } = phone.state;
         for (const move of moves) {
-            await play(phone, move, ledger);
+            await play(phone, move, ledger, intents);
             if (gapMs !== null) {
                 await phone.advance(gapMs);
             }
         }
-        await settle(phone);
-
-        assert.ifError(unsafe);
-        assert.deepEqual([...phone.state.misuse], []);
-        phoneAgreesWithEngine(phone);
-        storageHoldsNoSecret(phone);
-        ledger.check(phone);
-        // Android refusing or crashing the service is not the command's doing.
-        if (held && phone.state.pid === pid && phone.engineState().haltedUntil === null) {
-            // Opening the lock screen leaves the private app.
-            const now = [...protections(phone), phone.status.app === 'visible' && 'private app'];
-            assert.deepEqual(
-                held.filter(each => !now.includes(each)),
-                [],
+        await check();
+        intents.expire();
+        if (held && phone.state.pid === pid && phone.state.granted.includes('overlay')) {
+            const now = protections(phone);
+            assert.equal(
+                held.find(each => !now.includes(each)),
+                undefined,
+                'lowered while locked',
             );
         }
     }
+    await recovers(phone, lastApp);
+    await check();
 }
 
+const histories = fc.record({
+    settings: startingSettings,
+    android: fc.constantFrom(16, 11),
+    granted: fc.constantFrom(['overlay', 'post'], ['overlay', 'post', 'listener'], EVERYTHING),
+    hasPin: fc.boolean(),
+    sequence: steps,
+    lastApp: fc.constantFrom(PACKAGES.messages, PACKAGES.bank),
+});
+
 test(
-    `the engine keeps its promises through ${RUNS} random sequences`,
-    async () => {
-        const granted = fc.constantFrom(['overlay', 'post'], ['overlay', 'post', 'listener'], EVERYTHING);
-        const property = fc.asyncProperty(startingSettings, fc.constantFrom(16, 11), granted, fc.boolean(), steps, run);
-        await fc.assert(property, { numRuns: RUNS, seed: SEED, includeErrorInReport: true });
-    },
+    `the engine keeps its promises through ${RUNS} random histories`,
+    () => fc.assert(fc.asyncProperty(histories, run), { numRuns: RUNS, seed: SEED, includeErrorInReport: true }),
     RUNS * 300,
 );

@@ -39,12 +39,12 @@ interface Stay {
     app: string | null;
     kind: FrontWindow['kind'];
     since: number;
-    /** The app before it, for `LATE_MS`. */
-    previous?: string | null;
-    /** Apps that are still on their way out. */
+    /** The apps left within the last `LATE_MS`. */
+    recent: string[];
+    /** Those that are still on their way out. */
     leaving: string[];
-    /** The previous app, when it has spoken again so soon that either of the two may be in front. */
-    rival?: FrontWindow;
+    /** Those that have spoken again so soon that any of them may be the one in front. */
+    rivals: FrontWindow[];
     /** A private app that went on drawing after it was left, as the other half of a split screen does. */
     beside?: string;
     /** The owner of a window that lies over it. */
@@ -62,15 +62,16 @@ export function createFrontApp({ get, writerOf, watch, deadlines, ports }: Conte
     const lateEventsEnd = deadlines.alarm();
     let stay: Stay;
 
-    const isPrivate = (app: string | null = null) => ruleOf(get(), app) === 'always';
+    const isPrivate = (app: string) => ruleOf(get(), app) === 'always';
 
     function update(change: Partial<Stay>) {
         stay = { ...stay, ...change };
-        const { app, previous, leaving, rival, beside, sheet } = stay;
+        const { app, recent, leaving, beside, sheet } = stay;
+        const rivals = stay.rivals.map(rival => rival.packageName);
         write({
             app,
-            others: named(...leaving, rival?.packageName, beside, sheet).filter(other => other !== app),
-            inDoubt: rival ? named(app, rival.packageName) : named(previous).filter(isPrivate),
+            others: named(...leaving, ...rivals, beside, sheet).filter(other => other !== app),
+            inDoubt: named(...rivals, rivals.length > 0 ? app : null, ...recent.filter(isPrivate)),
         });
     }
 
@@ -78,38 +79,48 @@ export function createFrontApp({ get, writerOf, watch, deadlines, ports }: Conte
     function startAfresh() {
         transitionEnd.clear();
         lateEventsEnd.clear();
-        stay = { app: get().phone.app === 'visible' ? OWN_PACKAGE : null, kind: 'activity', since: 0, leaving: [] };
+        stay = {
+            app: get().phone.app === 'visible' ? OWN_PACKAGE : null,
+            kind: 'activity',
+            since: 0,
+            recent: [],
+            leaving: [],
+            rivals: [],
+        };
         update({});
     }
 
-    function arrive(app: string | null, kind: FrontWindow['kind']) {
+    function expectLateEvents(change: Partial<Stay>) {
         const since = ports.clock.now();
-        const leaving = named(stay.app, ...get().front.others);
+        update({ ...change, since });
+        lateEventsEnd.set(since + LATE_MS, () => update({ recent: [] }));
+    }
+
+    function arrive(app: string | null, kind: FrontWindow['kind'], rivals: FrontWindow[] = []) {
+        const leaving = named(stay.app, ...get().front.others).filter(other => other !== app);
+        const recent = named(stay.app, ...stay.recent).filter(other => other !== app);
         const beside = kind === 'activity' && app !== stay.beside ? stay.beside : undefined;
-        stay = { app, kind, since, leaving, beside, previous: stay.app };
-        update({});
-        lateEventsEnd.set(since + LATE_MS, () => update({ previous: null }));
+        expectLateEvents({ app, kind, recent, leaving, rivals, beside, sheet: undefined });
         if (kind === 'recents') {
             transitionEnd.clear();
         } else {
             const mayBeRecents = kind === 'home' && leaving.some(isPrivate);
-            transitionEnd.set(since + (mayBeRecents ? RECENTS_MS : LEAVE_MS), () => update({ leaving: [] }));
+            transitionEnd.set(stay.since + (mayBeRecents ? RECENTS_MS : LEAVE_MS), () => update({ leaving: [] }));
         }
     }
 
     function onApp(window: FrontWindow) {
         const { packageName, kind } = window;
+        const rivals = stay.rivals.filter(rival => rival.packageName !== packageName);
         if (packageName === stay.app) {
-            update({ rival: undefined, sheet: undefined });
-        } else if (packageName !== stay.previous) {
+            update({ rivals: stay.recent.length > 0 ? rivals : [], sheet: undefined });
+        } else if (!stay.recent.includes(packageName)) {
             arrive(packageName, kind);
         } else if (isPrivate(packageName)) {
-            // Of the two, a private app is taken to be in front.
-            const rival = stay.app ? { packageName: stay.app, kind: stay.kind } : undefined;
-            arrive(packageName, kind);
-            update({ rival });
+            // While in doubt, a private app is taken to be the one in front.
+            arrive(packageName, kind, stay.app ? [...rivals, { packageName: stay.app, kind: stay.kind }] : rivals);
         } else {
-            update({ rival: window, since: ports.clock.now() });
+            expectLateEvents({ rivals: [...rivals, window] });
         }
     }
 
@@ -148,10 +159,11 @@ export function createFrontApp({ get, writerOf, watch, deadlines, ports }: Conte
             if (!get().front.inDoubt.includes(app) || ports.clock.now() - stay.since < LEAVE_MS) {
                 return;
             }
-            if (stay.rival?.packageName === app) {
-                arrive(app, stay.rival.kind);
+            const rival = stay.rivals.find(({ packageName }) => packageName === app);
+            if (rival) {
+                arrive(app, rival.kind);
             } else {
-                update(app === stay.app ? { rival: undefined } : { beside: app });
+                update(app === stay.app ? { rivals: [] } : { beside: app });
             }
         },
     };

@@ -111,9 +111,9 @@ export function createReconciler(context: Context, sampleReaders: SampleReader[]
     );
     // Android stops or demotes a service without ending the process, and does not put it back.
     watch(
-        ({ phone }) => phone.serviceRunning || phone.batteryRestricted,
-        accounted => {
-            if (!accounted && get().outcome.serviceRunning) {
+        ({ phone }) => phone.serviceRunning,
+        running => {
+            if (!running && get().outcome.serviceRunning) {
                 service.forget();
                 record({ serviceRunning: false });
             }

@@ -77,9 +77,9 @@ function describe(state: State, obstacles: Obstacle[]): ServiceNotice {
 
 /** The service's notification; null when the service is not to run. */
 export function serviceNotice(state: State): ServiceNotice | null {
-    const { needsService, obstacles } = resolve(state);
+    const { runsService, obstacles } = resolve(state);
     // Whenever this is seen, the service has started.
-    return needsService && !state.recovery.crashing
+    return runsService
         ? describe(
               state,
               obstacles.filter(obstacle => obstacle !== 'service'),
@@ -89,7 +89,7 @@ export function serviceNotice(state: State): ServiceNotice | null {
 
 /** Says what is down while there is no service to say it. */
 export function warningNotice(state: State): ServiceNotice | null {
-    const { needsService, obstacles } = resolve(state);
-    const unsaid = !needsService || obstacles.includes('service') || obstacles.includes('crashing');
+    const { runsService, obstacles } = resolve(state);
+    const unsaid = !runsService || obstacles.includes('service');
     return unsaid && obstacles.length > 0 ? describe(state, obstacles) : null;
 }

@@ -16,7 +16,7 @@ const countFailures = (state: State) =>
 /** Were the process to die or be frozen now, something wanted would stay undone. */
 function unfinished(state: State): boolean {
     const { launch, outcome, recovery } = state;
-    const starting = !launch.ready || (resolve(state).needsService && !outcome.serviceRunning);
+    const starting = !launch.ready || (resolve(state).runsService && !outcome.serviceRunning);
     return !recovery.crashing && (starting || countFailures(state) > 0);
 }
 

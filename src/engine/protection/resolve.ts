@@ -21,11 +21,15 @@ export interface Protection {
     shake: TriggerStatus;
     /** A real panic is on, even if it has stepped aside. */
     panicking: boolean;
-    needsService: boolean;
+    /** Something is on that needs the service, and nothing rules it out. */
+    runsService: boolean;
     obstacles: Obstacle[];
     /** Those that would do something now. */
     commands: Command[];
 }
+
+/** With Restricted battery use, a service that is not running cannot be started from the background. */
+const serviceBarred = ({ phone }: State) => phone.batteryRestricted && !phone.serviceRunning && phone.app !== 'visible';
 
 function protectionOf(state: State): Protection {
     const surface = surfaceOf(state);
@@ -40,7 +44,9 @@ function protectionOf(state: State): Protection {
     const needsService = state.phone.canOverlay && (resting.reason !== 'off' || panicking || waiting);
     const obstacles = obstaclesOf(state, { service: needsService, sensor: [tilt, shake].some(listens) });
 
-    const situation = { cover, shown, surface, level, tilt, shake, panicking, needsService, obstacles };
+    const runsService = needsService && !state.recovery.crashing && !serviceBarred(state);
+
+    const situation = { cover, shown, surface, level, tilt, shake, panicking, runsService, obstacles };
     const commands = COMMAND_IDS.filter(
         id => COMMANDS[id].applies(situation, state) && (!panicking || COMMANDS[id].inPanic),
     );
