@@ -3,6 +3,7 @@ import { appFacts, PACKAGES } from './apps';
 import type { Device } from './device';
 import { launch } from './navigation';
 import type { AppProcess } from './process';
+import type { Posted } from './state';
 
 const MAX_PER_APP = 50;
 const MAX_UPDATES_A_SECOND = 5;
@@ -21,6 +22,23 @@ function tellListener(device: Device, event: NotificationEvent) {
     if (process && state.listenerBound && !notWatching.has(process)) {
         process.post(event);
     }
+}
+
+/** Every key and package in a shade. Each post hands the set on, so that a burst from new apps needs no searching. */
+const namesIn = new WeakMap<readonly Posted[], Set<string>>();
+
+/** The shade with this on top, or null if its app already has as many as Android allows. */
+function withPosted(shade: readonly Posted[], posted: Posted) {
+    const { key, app } = posted.facts;
+    const names = namesIn.get(shade) ?? new Set(shade.flatMap(({ facts }) => [facts.key, facts.app.packageName]));
+    const others = names.has(key) ? shade.filter(({ facts }) => facts.key !== key) : shade;
+    const isSibling = ({ facts }: Posted) => facts.app.packageName === app.packageName;
+    if (names.has(app.packageName) && others.filter(isSibling).length >= MAX_PER_APP) {
+        return null;
+    }
+    const next = [posted].concat(others);
+    namesIn.set(next, names.add(key).add(app.packageName));
+    return next;
 }
 
 /** Returns its key. Posting a key again updates it. */
@@ -44,9 +62,9 @@ export function notify(device: Device, packageName: string, draft: Draft = {}): 
         media: false,
         ...given,
     };
-    const others = device.state.shade.filter(posted => posted.facts.key !== key);
-    if (others.filter(posted => posted.facts.app.packageName === packageName).length < MAX_PER_APP) {
-        device.set({ shade: [{ facts, title, text }, ...others] });
+    const shade = withPosted(device.state.shade, { facts, title, text });
+    if (shade) {
+        device.set({ shade });
         tellListener(device, { type: 'notification', facts });
         // A dead app's listener is bound again too late to hear of this one.
         if (!device.process) {
@@ -100,7 +118,7 @@ export function gatePort(process: AppProcess): NotificationGate {
         });
     return {
         watch: on => process.call('gate.watch', () => (on ? notWatching.delete(process) : notWatching.add(process))),
-        readShade: () => askListener('gate.readShade', () => shadeOf(device)),
+        readShade: () => askListener('gate.readShade', () => shadeOf(device).map(facts => ({ ...facts }))),
         cancel: notifications =>
             askListener('gate.cancel', () => cancel(device, new Set(notifications.map(({ key }) => key)))),
         filledSlots: () =>
