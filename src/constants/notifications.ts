@@ -14,7 +14,7 @@ export const FILTER = {
     when: 'When to hide',
     whens: { always: 'Always', guarded: 'Only while guarded' },
     guarded: 'Hides while Screen Guard, a shortcut or the schedule is on, even during a pause.',
-    waiting: 'Waiting for the guard. Everything shows for now.',
+    waiting: 'Waiting for the guard to turn on',
     mode: 'Hidden content',
     modes: { suppress: 'Suppress fully', generic: GENERIC },
     flash:
@@ -40,7 +40,7 @@ export const FILTER = {
     allowed: 'Allowed',
     hidden: 'Hidden',
     notAllowed: 'Not allowed',
-    notFound: 'Uninstalled, or has no icon',
+    notFound: 'Not in the launcher',
     alwaysAllowed: 'Always allowed',
     appSettings: (app: string) => `Notification settings for ${app}`,
     consent: {

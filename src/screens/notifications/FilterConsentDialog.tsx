@@ -19,11 +19,11 @@ export function FilterConsentDialog({ navigation }: ScreenProps<'FilterConsent'>
     const [refused, setRefused] = useState(false);
     const turnOn = () => (filter.setEnabled(true) ? navigation.goBack() : setRefused(true));
     const words = FILTER.consent;
+    const effects = [words.scope(allowed), words.fates[hiddenMode], hideWhen === 'guarded' && words.guarded];
     return (
         <Dialog title={words.title} confirm={{ label: words.confirm, onPress: turnOn }}>
             {refused && <PermissionNotice permission="post" reason={FILTER.needsPost} />}
-            <Text>{`${words.scope(allowed)} ${words.fates[hiddenMode]}`}</Text>
-            {hideWhen === 'guarded' && <Text>{words.guarded}</Text>}
+            <Text>{effects.filter(Boolean).join(' ')}</Text>
             <Hint>{words.spared}</Hint>
             <Text variant="detail" ink="caution">
                 {words.caution}
