@@ -50,7 +50,8 @@ export function overlayPort(process: AppProcess): OverlayController {
 
     function add(scene: Scene) {
         const { granted, fullCoverBound } = device.state;
-        if (!(scene.host === 'overlay' ? granted.includes('overlay') : fullCoverBound)) {
+        const fullCoverWorks = fullCoverBound && !process.fails('fullCoverWindow');
+        if (!(scene.host === 'overlay' ? granted.includes('overlay') : fullCoverWorks)) {
             throw new Error(`BadTokenException: the ${scene.host} window is not permitted`);
         }
         setWindows(process, scene);
