@@ -154,11 +154,15 @@ describe('a call that fails once is made again', () => {
         expect(phone.state.replacements).toMatchObject([{ key: 'later' }]);
     });
 
-    test('while the phone sleeps', async () => {
+    test.each([
+        ['the screen comes on', phone => phone.screenOn()],
+        ['anything else is posted', phone => phone.withdraw(phone.notify(PACKAGES.system))],
+    ])('on a sleeping phone, whose timers stall, as soon as %s', async (_, rouse) => {
         const phone = await filtering();
         await phone.act(phone.screenOff);
         await failCall(phone, 3, () => phone.notify(mail));
         await phone.advance(HOUR);
+        await phone.act(() => rouse(phone));
         expect([shade(phone), count(phone)]).toEqual([[], 1]);
     });
 
