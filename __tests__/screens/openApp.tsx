@@ -12,7 +12,7 @@ const METRICS = { frame: { x: 0, y: 0, width: 360, height: 780 }, insets: { top:
 const SafeArea = ({ children }) => <SafeAreaProvider initialMetrics={METRICS}>{children}</SafeAreaProvider>;
 
 /** The real App on React Native's own components, over the real engine on a simulated phone. */
-export async function openApp({ settings = {}, ...options } = {}) {
+export async function openApp({ settings = {}, Gradient = LinearGradient, ...options } = {}) {
     const documents = Object.entries({ ...settings, app: { onboardingDone: true, ...settings.app } });
     const phone = createPhone(startEngine, {
         granted: ['overlay', 'post', 'listener'],
@@ -28,7 +28,7 @@ export async function openApp({ settings = {}, ...options } = {}) {
 
     phone.openApp();
     await phone.settle();
-    render(<App engine={phone.app} Gradient={LinearGradient} SafeArea={SafeArea} />);
+    render(<App engine={phone.app} Gradient={Gradient} SafeArea={SafeArea} />);
     await act(phone.settle);
     return { phone, after, press, settings: () => phone.app.store.getState().settings };
 }

@@ -15,17 +15,19 @@ export interface ChoiceProps<Option extends string> {
 interface SegmentedProps<Option extends string> extends ChoiceProps<Option> {
     /** Shows the label, which is otherwise only for screen readers. */
     titled?: boolean;
+    /** The names are so short that they stay side by side at any text size. */
+    brief?: boolean;
     isDisabled?: (option: Option) => boolean;
 }
 
 export function Segmented<Option extends string>(props: SegmentedProps<Option>) {
-    const { label, titled, options, names, value, isDisabled, onChange } = props;
+    const { label, titled, brief, options, names, value, isDisabled, onChange } = props;
     const styles = useStyles();
     const { cramped } = useLayout();
     return (
         <View style={styles.field}>
             {titled && <Text>{label}</Text>}
-            <View role="radiogroup" aria-label={label} style={[styles.track, !cramped && styles.inline]}>
+            <View role="radiogroup" aria-label={label} style={[styles.track, (brief || !cramped) && styles.inline]}>
                 {options.map(option => {
                     const chosen = option === value;
                     const disabled = isDisabled?.(option);

@@ -8,9 +8,11 @@ export const dayName = (day: number) => DAY_NAMES[day] ?? '';
 export const shortDayName = (day: number) => dayName(day).slice(0, 3);
 export const dayNames = (days: number[]) => DAY_SETS[days.join('')] ?? days.map(shortDayName).join(', ');
 
+export const WEEKDAYS = WEEK.slice(0, 5);
+
 const onWeekdays = (fromHour: number, toHour: number): TimeRange => ({
     enabled: true,
-    days: WEEK.slice(0, 5),
+    days: WEEKDAYS,
     start: 60 * fromHour,
     end: 60 * toHour,
 });
@@ -27,10 +29,9 @@ export const SCHEDULE = {
     subtitle: 'The guard comes on by itself',
     empty: {
         title: 'Never forget the guard',
-        body: 'Choose the times when people are around you, and Sidelong covers the screen without being asked.',
+        body: 'Choose the times when people are around, and it comes on unasked.',
     },
     presets: 'Start from',
-    preset: (spans: string) => `Weekdays, ${spans}`,
     ranges: 'Ranges',
     add: 'Add a range',
     full: `A schedule holds up to ${MAX_RANGES} ranges. Change or delete one to make room.`,

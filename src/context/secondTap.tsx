@@ -24,10 +24,14 @@ interface Tap {
 
 const BlockContext = createContext(() => {});
 
-/** When a tap brings in new `content`, the second half of a double tap does not reach it. */
+/** When a tap brings in new `content`, the second half of a double tap does not reach it. False is no content. */
 export function useBlockSecondTap(content: unknown) {
     const block = useContext(BlockContext);
-    useLayoutEffect(block, [block, content]);
+    useLayoutEffect(() => {
+        if (content !== false) {
+            block();
+        }
+    }, [block, content]);
 }
 
 /** Lays a clear patch on the spot just tapped. A view stops sliders and text fields too, and taps elsewhere pass. */

@@ -1,5 +1,6 @@
 import { COMMON } from '../constants/common';
 import { PERMISSIONS, POST_BLOCKED } from '../constants/permissions';
+import { useBlockSecondTap } from '../context/secondTap';
 import { OWN_PACKAGE } from '../engine/apps/packages';
 import { useEngine, useEngineState } from './useEngine';
 
@@ -8,6 +9,7 @@ export function useGrant(permission: keyof typeof PERMISSIONS) {
     const { permissions } = useEngine();
     const { reason, how } = PERMISSIONS[permission];
     const blocked = useEngineState(state => permission === 'post' && state.permissions.ungranted.includes(permission));
+    useBlockSecondTap(blocked);
     return blocked
         ? {
               words: reason,

@@ -66,9 +66,8 @@ describe.each([
         const phone = await phoneAt(before, [range(8, 18)]);
         phone.reboot();
         await runTo(phone, after);
-        phone.resetCalls();
-        await phone.act(phone.unlock);
-        expect([covered(phone), 'overlay.show' in phone.calls, phone.status.serviceRunning]).toEqual([on, on, true]);
+        expect(await changesUntil(phone, after, phone.unlock)).toHaveLength(on ? 1 : 0);
+        expect([covered(phone), phone.status.serviceRunning]).toEqual([on, true]);
     });
 });
 

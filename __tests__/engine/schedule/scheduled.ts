@@ -1,7 +1,7 @@
 import { PACKAGES } from '../../../dev/phone';
 import { manualTime } from '../../../dev/phone/timeline';
 import { whatComesNext } from '../../../src/screens/schedule/words';
-import { phoneIn } from '../phones';
+import { alphas, phoneIn } from '../phones';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
@@ -27,12 +27,13 @@ export const phoneAt = (time, ranges, { settings = {}, ...options } = {}) =>
     );
 
 export const runTo = (phone, time) => phone.skip(utc(time) - phone.wall());
-export const covered = phone => phone.visibleScene !== null;
+/** The clear window that lets the service start is no cover. */
+export const covered = phone => phone.visibleScene !== null && alphas(phone.visibleScene)[0] > 0;
 export const rowSays = phone => whatComesNext(phone.engineState());
 export const send = (phone, command) => phone.act(() => phone.send({ type: 'command', command }));
 
 /** Lets time run, and lists each moment at which the cover came or went, in UTC. */
-export async function changesUntil(phone, time) {
+export async function changesUntil(phone, time, first = () => {}) {
     const changes = [];
     let last = covered(phone);
     const stop = phone.store.subscribe(() => {
@@ -43,6 +44,7 @@ export async function changesUntil(phone, time) {
             );
         }
     });
+    await first();
     await runTo(phone, time);
     stop();
     return changes;

@@ -1,11 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ComponentType, type PropsWithChildren, useMemo, useRef, useState } from 'react';
-import { ActivityIndicator, KeyboardAvoidingView, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { APP_LIST, COMMON } from '../../constants/common';
 import { type ListedApp, searchApps } from '../../engine/apps/list';
 import type { InstalledApps } from '../../hooks/useInstalledApps';
 import { useSize } from '../../hooks/useLayout';
 import { COLUMN_WIDTH, RADIUS, SPACE, themed, usePalette } from '../../theme';
+import { AboveKeyboard } from '../AboveKeyboard';
 import { Caption, CARD_PADDING, Hint } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { Frame } from '../Frame';
@@ -79,7 +80,7 @@ export function AppList({ installed, caption, AppRow, children }: AppListProps) 
 
     return (
         <Frame>
-            <KeyboardAvoidingView behavior="padding" onLayout={onViewportLayout} style={styles.fill}>
+            <AboveKeyboard onLayout={onViewportLayout}>
                 <FlashList
                     ref={list}
                     data={found}
@@ -102,7 +103,7 @@ export function AppList({ installed, caption, AppRow, children }: AppListProps) 
                     keyboardShouldPersistTaps="handled"
                     maintainVisibleContentPosition={UNANCHORED}
                 />
-            </KeyboardAvoidingView>
+            </AboveKeyboard>
         </Frame>
     );
 }

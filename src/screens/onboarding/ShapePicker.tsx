@@ -21,7 +21,7 @@ function Thumbnail({ shape }: ThumbnailProps) {
     return (
         <View onLayout={onLayout} style={[styles.thumbnail, { height: height * scale }]}>
             <View onLayout={onPreviewLayout} style={[styles.preview, { transform: [{ scale }] }]}>
-                <ShapePreview shape={shape} />
+                <ShapePreview shape={shape} lines={5} />
             </View>
         </View>
     );
@@ -35,11 +35,12 @@ export interface ShapePickerProps {
 
 export function ShapePicker({ picked, onPick }: ShapePickerProps) {
     const { settings } = useEngine();
-    const { cramped } = useLayout();
+    const { landscape, cramped } = useLayout();
+    const beside = landscape || !cramped;
     const cover = useEngineState(state => state.settings.cover);
     const windowShape = cover.shape === 'whole' ? cover.windowShape : cover.shape;
     return (
-        <View role="radiogroup" aria-label={ONBOARDING.tools.title} style={[styles.choices, !cramped && styles.beside]}>
+        <View role="radiogroup" aria-label={ONBOARDING.tools.title} style={[styles.choices, beside && styles.beside]}>
             {(['whole', 'window'] as const).map(choice => {
                 const shape = choice === 'whole' ? choice : windowShape;
                 return (
@@ -51,7 +52,7 @@ export function ShapePicker({ picked, onPick }: ShapePickerProps) {
                             settings.save('cover', { shape, windowShape });
                             onPick();
                         }}
-                        style={!cramped && styles.half}>
+                        style={beside && styles.half}>
                         <Thumbnail shape={shape} />
                     </PictureRadio>
                 );

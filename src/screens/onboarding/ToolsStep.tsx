@@ -5,7 +5,6 @@ import { Row } from '../../components/Row';
 import { ONBOARDING } from '../../constants/onboarding';
 import { SHORTCUTS } from '../../constants/settings';
 import { useLayout } from '../../hooks/useLayout';
-import { SPACE } from '../../theme';
 import { AddShortcut } from '../settings/AddShortcut';
 import { ShapePicker, type ShapePickerProps } from './ShapePicker';
 import { Step } from './steps';
@@ -14,27 +13,26 @@ interface ToolsStepProps extends ShapePickerProps {
     canCover: boolean;
 }
 
-export function ToolsStep({ canCover, ...picker }: ToolsStepProps) {
+export function ToolsStep({ canCover, ...pick }: ToolsStepProps) {
     const { landscape, cramped } = useLayout();
     const split = landscape && !cramped;
     const { title, starts, waits, tile } = ONBOARDING.tools;
+    const picker = (
+        <View style={split && styles.half}>
+            <ShapePicker {...pick} />
+        </View>
+    );
     return (
-        <Step title={title} body={canCover ? starts : waits}>
-            <View style={[styles.tools, split && styles.beside]}>
-                <View style={split && styles.half}>
-                    <ShapePicker {...picker} />
-                </View>
-                <View style={split && styles.half}>
-                    <Card>
-                        <Row icon={PanelTop} title={SHORTCUTS.tile.title} detail={tile} />
-                        <Block>
-                            <AddShortcut kind="tile" />
-                        </Block>
-                    </Card>
-                </View>
-            </View>
+        <Step picture={split && picker} title={title} body={canCover ? starts : waits}>
+            {!split && picker}
+            <Card>
+                <Row icon={PanelTop} title={SHORTCUTS.tile.title} detail={tile} />
+                <Block>
+                    <AddShortcut kind="tile" />
+                </Block>
+            </Card>
         </Step>
     );
 }
 
-const styles = StyleSheet.create({ tools: { gap: SPACE.md }, beside: { flexDirection: 'row' }, half: { flex: 1 } });
+const styles = StyleSheet.create({ half: { flex: 1, alignSelf: 'flex-start' } });

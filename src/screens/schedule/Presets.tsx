@@ -1,8 +1,7 @@
 import { Caption, Card } from '../../components/Card';
 import { Briefcase, TrainFront } from '../../components/icons';
 import { LinkRow } from '../../components/Row';
-import { listed } from '../../constants/common';
-import { PRESETS, SCHEDULE } from '../../constants/schedule';
+import { dayNames, PRESETS, SCHEDULE, WEEKDAYS } from '../../constants/schedule';
 import { useEngine } from '../../hooks/useEngine';
 import { use24Hour } from './use24Hour';
 import { spanWords } from './words';
@@ -24,7 +23,8 @@ export function Presets() {
                     <LinkRow
                         key={row.title}
                         {...row}
-                        detail={SCHEDULE.preset(listed(ranges.map(range => spanWords(range, uses24Hour))))}
+                        badge={{ text: dayNames(WEEKDAYS), tone: 'quiet' }}
+                        detail={ranges.map(range => spanWords(range, uses24Hour)).join('\n')}
                         onPress={() => ranges.forEach(range => schedule.save(range))}
                     />
                 ))}

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
-import { KeyboardAvoidingView, StyleSheet, type TextInput, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
+import { AboveKeyboard } from '../../components/AboveKeyboard';
 import { Button } from '../../components/Button';
 import { Block, Caption, Card, Hint } from '../../components/Card';
 import { Trash2 } from '../../components/icons';
@@ -39,7 +40,7 @@ export function RangeScreen({ route, navigation }: ScreenProps<'Range'>) {
         </Card>
     );
     return (
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <AboveKeyboard>
             <Page
                 title={RANGE_EDITOR.titles[range ? 'edit' : 'add']}
                 subtitle={RANGE_EDITOR.subtitle}
@@ -61,7 +62,7 @@ export function RangeScreen({ route, navigation }: ScreenProps<'Range'>) {
                     </Card>
                 )}
             </Page>
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
     );
 }
 

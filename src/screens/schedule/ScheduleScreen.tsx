@@ -16,7 +16,7 @@ import { WeekCard } from './WeekCard';
 export function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>) {
     const ranges = useEngineState(state => state.settings.schedule.ranges);
     const empty = ranges.length === 0;
-    useBlockSecondTap(empty);
+    useBlockSecondTap(!empty);
     return (
         <Page
             title={SCHEDULE.title}

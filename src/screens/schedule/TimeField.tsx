@@ -67,6 +67,7 @@ export function TimeField({ label, value, error, onChange, onLeave, onNext, ref 
             />
             {value.half && (
                 <Segmented
+                    brief
                     label={RANGE_EDITOR.half(label)}
                     options={HALVES}
                     names={RANGE_EDITOR.halves}
