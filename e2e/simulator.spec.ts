@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from './fixtures';
-import { appButton, appSlider, drag, guardSwitch, sendMessage } from './support/steps';
+import { appButton, appSlider, drag, guardSwitch, sendMessage, tapAction } from './support/steps';
 
 test('the stand-in window blocks touches above Android’s limit', async ({ sim }) => {
     await sim.start({ android: 11, settings: { guard: { guardEnabled: true } } });
@@ -41,7 +41,7 @@ test('in a small laptop window the whole phone shows, and drags follow the point
     });
     await expect(sim.screen).toBeInViewport({ ratio: 1 });
 
-    const handle = sim.overlay.getByRole('group', { name: 'Reading window handle' });
+    const handle = sim.overlay.getByRole('button', { name: 'Reading window handle' });
     const before = (await handle.boundingBox())!;
     await drag(handle, 0, -150);
     expect(Math.abs(before.y - 150 - (await handle.boundingBox())!.y)).toBeLessThan(3);
@@ -80,13 +80,73 @@ test('an untouched page with the guard on runs no timer, frame or port call', as
     expect(await sim.phone(phone => [phone.calls, phone.pendingTimers])).toEqual([{}, 0]);
 });
 
+test('the phone’s clock follows its zone, its hours and a change of the clocks', async ({ sim, page }) => {
+    await page.clock.install({ time: Date.UTC(2026, 5, 15, 12) });
+    await sim.start();
+    const clock = sim.screen.getByRole('button', { name: 'Notification shade' });
+    await expect(clock).toHaveText(/^12:0\d$/);
+    const zone = (await sim.controls('Phone')).getByRole('combobox', { name: 'Time zone' });
+    await zone.selectOption('Asia/Kolkata');
+    await expect(clock).toHaveText(/^17:3\d$/);
+    await sim.choose('Phone', 'Hours', '12');
+    await expect(clock).toHaveText(/^5:3\d$/);
+    await zone.selectOption('Europe/London');
+    await sim.act('Phone', 'A minute before the clocks change');
+    await expect(clock).toHaveText('1:59');
+    await sim.act('Phone', '+2 min');
+    await expect(clock).toHaveText('1:01');
+});
+
+test.describe('on a computer in Tokyo', () => {
+    test.use({ timezoneId: 'Asia/Tokyo' });
+    test('a new phone takes the computer’s zone', async ({ sim }) => {
+        await sim.start({ timeZone: undefined });
+        expect(await sim.phone(phone => phone.status.utcOffsetMs)).toBe(9 * 3_600_000);
+    });
+});
+
+test('both halves of a split screen can be used, and a sign-in sheet lies over an app', async ({ sim }) => {
+    await sim.start();
+    await sim.act('Apps', 'Bank beside');
+    await sim.window('Bank').getByRole('button', { name: '5' }).click();
+    await guardSwitch(sim).click();
+    await expect(sim.overlay).toBeVisible();
+    await expect(sim.window('Bank').getByLabel('1 of 4 digits')).toBeVisible();
+    await sim.act('Apps', 'Leave split');
+    await expect(sim.window('Bank')).toBeHidden();
+
+    await sim.act('Apps', 'Sign-in sheet');
+    await sim.prompt.getByRole('button', { name: 'Not now' }).click();
+    await expect(sim.prompt).toBeHidden();
+});
+
+test('the navigation bar’s buttons follow the app’s own theme', async ({ sim }) => {
+    await sim.start({ settings: { app: { appearance: 'dark' } } });
+    const bar = sim.screen.getByRole('navigation');
+    await expect(bar).toHaveCSS('color', 'rgb(238, 240, 243)');
+    await sim.press('Home');
+    await expect(bar).toHaveCSS('color', 'rgb(27, 30, 35)');
+});
+
+test('the guide ticks off each step as it is done', async ({ sim, page }) => {
+    await sim.start();
+    const step = page.getByRole('region', { name: 'Try it' }).locator('[aria-current="step"]');
+    await expect(step).toContainText('Turn Screen Guard on');
+    await guardSwitch(sim).click();
+    await sim.open('Messages');
+    await sendMessage(sim, 'hi');
+    await expect(step).toContainText('Turn it off from the shade');
+    await tapAction(sim, 'Off');
+    await expect(step).toContainText('Tip or shake the phone');
+});
+
 for (const dark of [false, true]) {
     test(`axe finds nothing serious in the ${dark ? 'dark' : 'light'} simulator`, async ({ sim, page }) => {
         await sim.start({ dark, tileAdded: true });
         await sim.press('Home');
         await sim.openShade();
         await expect(sim.shade).toHaveCSS('opacity', '1');
-        for (const section of ['Motion', 'Faults'] as const) {
+        for (const section of ['Phone', 'Motion', 'Apps', 'Faults'] as const) {
             await sim.controls(section);
             const { violations } = await new AxeBuilder({ page }).exclude('iframe').analyze();
             expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);

@@ -1,7 +1,7 @@
-import { createPhone } from '../../dev/phone';
+import { createPhone, EXEMPTION_MS } from '../../dev/phone';
 
 export const NOTICE = { title: 'On', body: '', actions: [{ command: 'off', label: 'Off', opensApp: false }] };
-export const FACE = { active: true, label: 'Guard', detail: 'On', opensApp: false };
+export const FACE = { active: true, label: 'Guard', detail: 'On', command: 'shortcutOff', opensApp: false };
 
 export const scene = (changes = {}) => ({
     host: 'overlay',
@@ -31,3 +31,19 @@ export function openPhone(options = {}) {
     phone.openApp();
     return phone;
 }
+
+/** The same with its service running, long after the app left the screen. */
+export async function servingPhone(options = {}) {
+    const phone = openPhone(options);
+    await phone.app.service.run(NOTICE);
+    phone.goHome();
+    await phone.advance(EXEMPTION_MS);
+    return phone;
+}
+
+/** Whether Android lets the app start its service now. */
+export const mayStart = phone =>
+    phone.app.service.run(NOTICE).then(
+        () => true,
+        () => false,
+    );

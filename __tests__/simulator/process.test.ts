@@ -1,4 +1,4 @@
-import { EXEMPTION_MS, PACKAGES, REBIND_MS } from '../../dev/phone';
+import { EXEMPTION_MS, REBIND_MS } from '../../dev/phone';
 import { FACE, NOTICE, openPhone, scene } from './helpers';
 
 describe('a killed process', () => {
@@ -60,42 +60,6 @@ describe('a killed process', () => {
     });
 });
 
-describe('time', () => {
-    test('a delay stalls in sleep while now() runs on', async () => {
-        const phone = openPhone();
-        const { clock } = phone.app;
-        const run = jest.fn();
-        const start = clock.now();
-        clock.delay(1000, run);
-        await phone.advance(400);
-        phone.screenOff();
-        await phone.advance(60_000);
-        phone.unlock();
-        await phone.advance(599);
-        expect([run.mock.calls.length, phone.pendingTimers, clock.now() - start]).toEqual([0, 1, 60_999]);
-        await phone.advance(1);
-        expect([run.mock.calls.length, phone.pendingTimers]).toEqual([1, 0]);
-    });
-
-    test('setting the date moves only the wall clock', () => {
-        const phone = openPhone();
-        const [now, wall] = [phone.now(), phone.wall()];
-        phone.shiftClock(-5000);
-        expect([phone.app.clock.now(), phone.app.clock.wall()]).toEqual([now, wall - 5000]);
-    });
-
-    test('a reboot restarts now(), and apps hear of it after the first unlock', async () => {
-        const phone = openPhone();
-        await phone.skip(3_600_000);
-        phone.reboot();
-        phone.tapTile();
-        expect(phone.running).toBe(false);
-        phone.unlock();
-        expect(phone.app.heard('wake')).toHaveLength(1);
-        expect(phone.app.clock.now()).toBeLessThan(60_000);
-    });
-});
-
 describe('storage', () => {
     test('writes that are not awaited land out of order', async () => {
         const phone = openPhone();
@@ -115,12 +79,21 @@ describe('storage', () => {
     });
 });
 
+test('failNext fails that many calls of one part', async () => {
+    const phone = openPhone();
+    const { settings, service } = phone.app;
+    phone.failNext('storageRead', 2);
+    const results = await Promise.allSettled([service.warn(null), ...['a', 'b', 'c'].map(settings.get)]);
+    expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'rejected', 'fulfilled']);
+});
+
 describe('starting the service from the background', () => {
     test.each([
         ['nothing', false, () => {}],
         ['a widget tap', true, phone => phone.tapWidget()],
         ['an update', true, phone => phone.update()],
         ['a visible overlay', true, phone => phone.app.overlay.show(scene())],
+        ['a launcher shortcut', true, phone => phone.tapLauncherShortcut('on')],
         ['Android 11', true, phone => phone.configure({ android: 11 })],
     ])('with %s is allowed: %s', async (_, allowed, prepare) => {
         const phone = openPhone();

@@ -62,18 +62,28 @@ describe('notifications', () => {
         expect(JSON.stringify(phone.app.heard('notification'))).not.toContain('Secret');
     });
 
-    test('a cancelled summary takes its children, and an ongoing one stays', async () => {
+    test('a summary is left while a child would go with it, and an ongoing notification stays', async () => {
         const phone = openPhone({ granted });
-        phone.notify(PACKAGES.mail, { groupKey: 'inbox' });
-        await phone.app.gate.cancel(phone.notify(PACKAGES.mail, { groupKey: 'inbox', summary: true }));
-        await phone.app.gate.cancel(phone.notify(PACKAGES.photos, { key: 'backup', clearable: false }));
+        const child = { key: phone.notify(PACKAGES.mail, { groupKey: 'inbox' }) };
+        const summary = { key: phone.notify(PACKAGES.mail, { groupKey: 'inbox', summary: true }), summary: true };
+        const ongoing = { key: phone.notify(PACKAGES.photos, { key: 'backup', clearable: false }) };
+        expect(await phone.app.gate.cancel([summary])).toEqual([summary.key]);
+        expect(await phone.app.gate.cancel([summary, child, ongoing])).toEqual([]);
         expect(phone.state.shade.map(posted => posted.facts.key)).toEqual(['backup']);
+    });
+
+    test('one that starts a dead process is not delivered to it', async () => {
+        const phone = openPhone({ granted });
+        phone.kill();
+        phone.notify(PACKAGES.mail);
+        await phone.settle();
+        expect(phone.app.heard('notification')).toEqual([]);
     });
 
     test('updates beyond five a second are dropped, and so are posts beyond fifty', async () => {
         const phone = openPhone();
         for (let count = 1; count <= 60; count++) {
-            await phone.app.gate.post({ slot: 0, title: String(count), key: 'a', packageName: PACKAGES.mail });
+            await phone.app.gate.post({ slot: 'a', title: String(count), key: 'a', packageName: PACKAGES.mail });
             phone.notify(PACKAGES.mail);
         }
         expect(phone.state).toMatchObject({ replacements: [{ title: '5' }], droppedPosts: 55 });
@@ -103,13 +113,23 @@ describe('permissions', () => {
         expect([phone.grant('overlay'), phone.status.canOverlay]).toEqual([allowed, allowed]);
     });
 
-    test('the prompt to post stops appearing after two refusals', async () => {
+    test('the prompt to post is blocked from the second refusal on', async () => {
         const { requestPost } = openPhone({ granted: [], autoAnswer: 'cancel' }).app.phone;
         expect([await requestPost(), await requestPost(), await requestPost()]).toEqual([
             'denied',
-            'denied',
+            'blocked',
             'blocked',
         ]);
+    });
+
+    test('a first prompt that is dismissed reads as blocked, yet Android asks again', async () => {
+        const phone = openPhone({ granted: [] });
+        const first = phone.app.phone.requestPost();
+        await phone.settle();
+        phone.back();
+        expect(await first).toBe('blocked');
+        phone.configure({ autoAnswer: 'accept' });
+        expect(await phone.app.phone.requestPost()).toBe('granted');
     });
 });
 
