@@ -24,6 +24,7 @@ test('Pause lifts the guard until Resume, or for two minutes', async ({ sim }) =
 
     await tapAction(sim, 'Pause');
     await sim.act('Phone', '+30 s');
+    await sim.openShade();
     await expect(notices(sim)).toHaveText([/paused/]);
     await sim.act('Phone', '+2 min');
     await expect(sim.overlay).toBeVisible();
@@ -31,6 +32,7 @@ test('Pause lifts the guard until Resume, or for two minutes', async ({ sim }) =
 
 test('a pause that runs out while the phone sleeps is over when it wakes', async ({ sim }) => {
     await sim.start({ settings });
+    await sim.open('Photos');
     await tapAction(sim, 'Pause');
     await sim.toggle('Phone', 'Screen on', false);
     await sim.act('Phone', '+1 hour');
@@ -53,10 +55,8 @@ test('the guard comes back after process death, an update and a reboot', async (
         await expect(sim.reading('Service')).toHaveText('Running');
         expect(await measureAlpha(sim)).toEqual(evenly(0.6));
     };
+    await sim.open('Photos');
     await sim.act('System', 'Kill Sidelong');
-    await expect(sim.overlay).toBeHidden();
-    await sim.open('Sidelong');
-    await expect(guardSwitch(sim)).toBeChecked();
     await expectRestored();
 
     await sim.act('System', 'Update Sidelong');
@@ -83,26 +83,28 @@ test('revoking the permission turns the guard off, with a toast and a reason on 
     await expect(guardSwitch(sim)).not.toBeChecked();
 });
 
-test('a refused service turns the guard off and says why', async ({ sim }) => {
+test('a refused service keeps the guard on, says so, and says no more once it runs', async ({ sim }) => {
     await sim.start();
     await sim.choose('Faults', 'Foreground service', 'Fails');
     await guardSwitch(sim).click();
-    await expect(sim.toast).toHaveText(/would not let Sidelong keep running/);
-    await expect(appText(sim, /would not let Sidelong keep running/)).toBeVisible();
-    await expect(sim.overlay).toBeHidden();
+    await expect(appText(sim, /cannot run in the background/)).toBeVisible();
+    await expect(guardSwitch(sim)).toBeChecked();
+    await expect(sim.overlay).toBeVisible();
     await sim.choose('Faults', 'Foreground service', 'Works');
-    await guardSwitch(sim).click();
+    await sim.act('Phone', '+30 s');
     await expect(sim.reading('Service')).toHaveText('Running');
+    await expect(appText(sim, /cannot run in the background/)).toBeHidden();
 });
 
-test('a restore that crashed the app is not tried again unasked', async ({ sim }) => {
+test('a restore that crashed the app leaves the guard switched on', async ({ sim }) => {
     await sim.start({ settings });
     await sim.toggle('Faults', 'Starting the service crashes the app', true);
     await sim.act('System', 'Update Sidelong');
-    await expect(sim.reading('Process')).toHaveText('Not running');
+    await expect(sim.overlay).toBeHidden();
+    await sim.toggle('Faults', 'Starting the service crashes the app', false);
     await sim.open('Sidelong');
-    await expect(guardSwitch(sim)).not.toBeChecked();
-    await expect(sim.reading('Process')).toHaveText('On screen');
+    await expect(guardSwitch(sim)).toBeChecked();
+    await expect(sim.reading('Service')).toHaveText('Running');
 });
 
 test('settings and the running guard survive a reload', async ({ sim }) => {
@@ -111,11 +113,14 @@ test('settings and the running guard survive a reload', async ({ sim }) => {
     await slide(sim, 'Intensity', 52);
     await sim.reload();
     await expect(appSlider(sim, 'Intensity')).toHaveAttribute('aria-valuenow', '52');
+    expect(await measureAlpha(sim)).toEqual(evenly(0.25));
+    await sim.open('Photos');
     expect(await measureAlpha(sim)).toEqual(evenly(0.52));
 });
 
 test('the guard fills a turned screen, and lies under the shade and Settings', async ({ sim }) => {
     await sim.start({ settings });
+    await sim.open('Photos');
     await sim.choose('Phone', 'Rotation', '90°');
     expect(await measureAlpha(sim, [0.15, 0.85])).toEqual(evenly(0.6));
     expect(await sim.overlay.locator('svg').boundingBox()).toEqual(await sim.screen.boundingBox());
@@ -128,5 +133,6 @@ test('the guard fills a turned screen, and lies under the shade and Settings', a
     const guarded = await tile.screenshot({ animations: 'disabled' });
     await tapAction(sim, 'Off');
     await expect(sim.overlay).toBeHidden();
-    expect(guarded.equals(await tile.screenshot())).toBe(true);
+    await sim.openShade();
+    expect(guarded.equals(await tile.screenshot({ animations: 'disabled' }))).toBe(true);
 });

@@ -17,6 +17,7 @@ test('dragging the preview sets the window’s height, and the handle changes ed
 
 test('on a turned phone Cover states the height that the band has, and keeps the upright one', async ({ sim, ui }) => {
     await sim.start({ width: 360, rotation: 90, settings: { cover: { shape: 'window', bandHeight: 320 } } });
+    await ui.tap(/^Cover/);
     await expect(ui.slider('Window height')).toHaveAttribute('aria-valuenow', '216');
     await expect(ui.text('Upright, the window is 320 dp')).toBeVisible();
     await ui.slider('Window height').press('ArrowUp');
@@ -58,6 +59,31 @@ test('Never rules alone say that they need Full cover', async ({ sim, ui }) => {
     await sim.phone(phone => phone.grant('fullCover'));
     await expect(ui.button('Private apps, 1 never guarded')).toBeVisible();
     await expect(ui.text('Rules for apps need Full cover')).toBeHidden();
+});
+
+test('a Full cover that is switched on but not running says so, and leads to Android’s switch', async ({ sim, ui }) => {
+    await sim.start({ granted: PERMISSIONS });
+    await ui.tap(/^Cover/);
+    await sim.phone(phone => phone.killFullCover());
+    await expect(ui.text('Waiting for Android to start it')).toBeVisible();
+    await sim.act('Phone', '+30 s');
+    await expect(ui.text('Switched on, but not running')).toBeVisible();
+    await expect(ui.toggle('Full cover')).toBeChecked();
+    for (const way of [ui.button('Open Accessibility'), ui.toggle('Full cover')]) {
+        await way.click();
+        await expect(sim.screen.getByRole('switch', { name: 'Sidelong' })).toBeChecked();
+        await sim.press('Back');
+    }
+    await sim.phone(phone => phone.configure({ fullCoverStuck: false }));
+    await expect(ui.text('not running')).toHaveCount(0);
+});
+
+test('Private apps states its limits', async ({ sim, ui }) => {
+    await sim.start({ granted: PERMISSIONS });
+    await ui.tap(/^Cover/);
+    await ui.tap(/^Private apps/);
+    await expect(ui.text('In split screen, Android names only the app used last')).toBeVisible();
+    await expect(ui.text('Recents keeps the cover for 8 s')).toBeVisible();
 });
 
 test('a private app gets a cover of its own, which the preview, the list and the app all show', async ({ sim, ui }) => {

@@ -151,3 +151,11 @@ for (const guardEnabled of [true, false]) {
         await expect.poll(() => measureAlpha(sim)).toEqual(evenly(guardEnabled ? 0.25 : 0));
     });
 }
+
+test('Side check warns that in a split screen the reading window stays up', async ({ sim, ui }) => {
+    await sim.start({ settings: { ...DIM, guard: { guardEnabled: true }, cover: { shape: 'window' } } });
+    await ui.tap(/^Side check/);
+    await expect(ui.text('Leave split screen first')).toBeHidden();
+    await sim.phone(phone => phone.openBeside('com.example.messages'));
+    await expect(ui.text('Leave split screen first')).toBeVisible();
+});

@@ -7,7 +7,6 @@ import type { State } from '../../engine/state';
 import { useEngineState } from '../../hooks/useEngine';
 import { useSize } from '../../hooks/useLayout';
 import { SceneView } from '../SceneView';
-import { aroundMessages } from './SampleChat';
 
 export interface EffectProps {
     /** The cover to show, if it is not the guard's. */
@@ -16,7 +15,7 @@ export interface EffectProps {
 }
 
 /** Makes its parent look as another app does under the cover, whatever really lies over Sidelong. */
-export function Effect({ profile = guardProfile, band = aroundMessages(1, 1) }: EffectProps) {
+export function Effect({ profile = guardProfile, band }: EffectProps) {
     const view = useRef<View>(null);
     const [size, onLayout] = useSize();
     const [corner, setCorner] = useState({ x: 0, y: 0 });

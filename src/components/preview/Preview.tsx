@@ -21,7 +21,7 @@ const TAG_ROOM = 24;
 function Comparison(effect: EffectProps) {
     const [{ width }, onLayout] = useSize();
     const sides = PREVIEW.sides[useProtection(({ shown }) => (shown.profile ? 'covered' : 'bare'))];
-    const [settled, setSettled] = useState(40);
+    const [settled, setSettled] = useState(45);
     const split = useSharedValue(settled);
     const drag = usePanGesture({
         activeOffsetX: [-4, 4],

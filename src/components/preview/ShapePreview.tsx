@@ -1,21 +1,20 @@
 import { guardProfile } from '../../engine/protection/resting';
 import type { CoverShape } from '../../storage/documents';
 import { Effect } from './Effect';
-import { chatHeight, SampleChat } from './SampleChat';
+import { aroundMessages, chatHeight, SampleChat } from './SampleChat';
 import { Stage } from './Stage';
-
-const LINES = 3;
 
 interface ShapePreviewProps {
     shape: CoverShape;
+    lines?: number;
 }
 
 /** A small picture of the user's guard in this shape. It takes no touches, so it can lie inside a choice. */
-export function ShapePreview({ shape }: ShapePreviewProps) {
+export function ShapePreview({ shape, lines = 3 }: ShapePreviewProps) {
     return (
-        <Stage aria-hidden style={{ height: chatHeight(LINES) }}>
-            <SampleChat lines={LINES} />
-            <Effect profile={state => guardProfile(state, shape)} />
+        <Stage aria-hidden style={{ height: chatHeight(lines) }}>
+            <SampleChat lines={lines} />
+            <Effect profile={state => guardProfile(state, shape)} band={aroundMessages(Math.floor(lines / 2), 1)} />
         </Stage>
     );
 }

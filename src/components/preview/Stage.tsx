@@ -29,9 +29,11 @@ const useStyles = themed(palette => ({
     tag: {
         position: 'absolute',
         bottom: SPACE.sm,
-        paddingHorizontal: 9,
-        paddingVertical: 3,
+        paddingHorizontal: SPACE.sm,
+        paddingVertical: 2,
+        borderWidth: 1,
         borderRadius: RADIUS.round,
+        borderColor: `${SAMPLE.paper}33`,
         backgroundColor: SAMPLE.ink,
         pointerEvents: 'none',
     },

@@ -12,7 +12,6 @@ import { Stage } from '../../components/preview/Stage';
 import { Text } from '../../components/Text';
 import { SIDE_CHECK } from '../../constants/guard';
 import { useShown } from '../../context/shown';
-import { guardProfile } from '../../engine/protection/resting';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
 import { useProtection } from '../../hooks/useProtection';
 import type { ScreenProps } from '../../navigation/routes';
@@ -75,7 +74,7 @@ export function SideCheckScreen({ navigation }: ScreenProps<'SideCheck'>) {
                 </Card>
                 <Hint>{SIDE_CHECK.caveat}</Hint>
             </Page>
-            <Effect profile={state => ({ ...guardProfile(state), shape: 'whole' })} />
+            <Effect />
         </View>
     );
 }

@@ -6,11 +6,12 @@ import { canvasOf } from './build';
 import { CLEAR, profileFills } from './fill';
 import type { Fill, Paint, Painting } from './paint';
 
-/** Where a preview lies on the display, and where a reading window would lie in the preview. */
+/** `x` and `y` are the preview's corner on the display. */
 export interface PreviewPlace {
     x: number;
     y: number;
-    band: { top: number; height: number };
+    /** Where a reading window's band lies in it. Without this, the band fills it. */
+    band?: { top: number; height: number };
 }
 
 const CHANNELS = [1, 3, 5];
@@ -52,12 +53,15 @@ export function previewPainting(state: State, profile: Profile, place: PreviewPl
     return {
         windowAlpha: 1,
         fill: fillBeneath(fill, above, place),
-        band: surround && {
-            ...surround,
-            ...place.band,
-            surround: fillBeneath(surround.surround, above, place),
-            hairline: paintBeneath(surround.hairline, above.ground),
-        },
+        band:
+            surround && place.band
+                ? {
+                      ...surround,
+                      ...place.band,
+                      surround: fillBeneath(surround.surround, above, place),
+                      hairline: paintBeneath(surround.hairline, above.ground),
+                  }
+                : null,
     };
 }
 
