@@ -36,11 +36,11 @@ export type Feature = ReturnType<typeof featuresInUse>[number];
 /** Whatever keeps protection from being as the user asked, worst first. */
 export function obstaclesOf(state: State, needs: { service: boolean; sensor: boolean }) {
     const { phone, storage, fullCover, recovery } = state;
-    const { failed } = state.outcome;
+    const { failed, shown } = state.outcome;
     return whereTrue({
         permission: !phone.canOverlay && featuresInUse(state).length > 0,
         show: failed.includes('show'),
-        hide: failed.includes('hide'),
+        hide: failed.includes('hide') && shown.profile !== null,
         unreadable: anyProtective(storage.unreadable),
         crashing: needs.service && recovery.crashing,
         service: needs.service && failed.includes('service'),

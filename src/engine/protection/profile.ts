@@ -70,7 +70,8 @@ export const orDefaultDim = (profile: Profile): Profile =>
 
 /** Over the whole screen, at no more than `total`, of which no more than `marks` is pattern. */
 export function eased(profile: Profile, { total, marks }: { total: number; marks: number }): Profile {
-    const dim = Math.min(profile.dim, total);
+    // A reading window with a clear band is all surround.
+    const dim = onMarks(profile) === 0 ? total : Math.min(profile.dim, total);
     const opacity = Math.min(profile.pattern?.opacity ?? 0, marks, total - dim);
     return {
         ...profile,
