@@ -103,7 +103,7 @@ test('with the fingerprints removed, the screen lock stands in, and both screens
     await sim.start({ ...locked, settings: { lock: { method: 'biometric' }, app: { lastTab: 'Settings' } } });
     await sim.phone(phone => phone.setSecurity({ hasFingerprint: false }));
     await sim.reload();
-    await expect(appText(sim, /your screen lock stands in/)).toBeVisible();
+    await expect(appText(sim, 'Biometrics are not available')).toBeVisible();
     await tapDigits(sim.prompt, DEVICE_PIN);
     await expect(appRadio(sim, 'Biometric')).toBeChecked();
     await expect(appText(sim, /your screen lock stands in/)).toBeVisible();

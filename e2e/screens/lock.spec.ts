@@ -102,10 +102,10 @@ for (const [part, words] of [
             faults: { [part]: { fail: true } },
         });
         await ui.tap('Forgot PIN');
-        await expect(ui.heading(words)).toBeVisible();
+        await expect(ui.text(words)).toBeVisible();
         await expect(ui.text(/Clear.*storage/)).toBeHidden();
         await ui.button('Try again').first().click();
-        await expect(ui.heading(words)).toBeVisible();
+        await expect(ui.text(words)).toBeVisible();
         await sim.phone(phone => [phone.setFault('secrets'), phone.setFault('storageRead')]);
         // Storage is also tried again unasked.
         if (part === 'secrets') {

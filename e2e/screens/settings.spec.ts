@@ -26,7 +26,7 @@ test('choosing Panic Dim as the shortcut teaches the way out', async ({ sim, ui 
 });
 
 test('Panic Dim is not set when the way out was missed, and the dialog says so', async ({ sim, ui }) => {
-    await sim.start({ settings: { app } });
+    await sim.start({ settings: { app }, rotation: 90 });
     await ui.tap('Shortcut tool, Screen Guard');
     await ui.radio('Panic Dim').click();
     await expect(sim.panic).toBeVisible();

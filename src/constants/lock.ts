@@ -50,7 +50,7 @@ export const LOCK = {
     title: 'Sidelong is locked',
     subtitle: 'Enter your PIN',
     opening: { title: 'Opening Sidelong', subtitle: 'Waiting for Android’s secure storage' },
-    fellBack: 'Biometrics are not available, so your screen lock stands in.',
+    fellBack: 'Biometrics are not available',
     pending: {
         off: 'Unlock to turn the guard off',
         pause: 'Unlock to pause the guard',
@@ -95,6 +95,7 @@ export const LOCK_SETTINGS = {
     },
     noScreenLock: 'Device and Biometric need a screen lock, set in Android’s Settings.',
     noBiometrics: 'Biometric needs a fingerprint or face, added in Android’s Settings.',
+    fellBack: 'Biometrics are not available, so your screen lock stands in.',
     keyLost: {
         title: 'Only your PIN works for now',
         body: 'Android has removed the key behind this method, as it does when the screen lock is taken off.',

@@ -10,7 +10,7 @@ export const SETTINGS = {
         dim: 'Adds the dim to whatever shows',
         pattern: 'Adds the pattern to whatever shows',
     },
-    tryFirst: 'You try that first.',
+    tryFirst: 'You will try that first.',
     toolRefused: {
         title: 'Not changed',
         missed: 'Panic Dim is set only once you have tried the way out. Choose it again.',

@@ -3,7 +3,7 @@ import { within } from './lock/calls';
 import type { Modules } from './modules';
 
 /** A reset does not queue for longer than this behind a write that hangs. */
-export const EARLIER_WRITES_MS = 10_000;
+const EARLIER_WRITES_MS = 10_000;
 
 /** After either failure, the settings and the PIN are as they were. */
 type Outcome = 'ok' | 'settingsKept' | 'pinKept';

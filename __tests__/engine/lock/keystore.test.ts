@@ -72,6 +72,12 @@ describe('while the Keystore is slow', () => {
         await phone.advance(45_000);
         expect(lockState(phone)).toMatchObject({ locked: stays, keystore: 'failed' });
     });
+
+    test('an answer that comes later still overrules them', async () => {
+        const phone = await openPhone({}, { ...WITH_PIN, faults: { secrets: { lagMs: 50_000 } } });
+        await phone.advance(50_000);
+        expect(lockState(phone)).toMatchObject({ locked: true, keystore: 'answered' });
+    });
 });
 
 describe('when the Keystore fails', () => {

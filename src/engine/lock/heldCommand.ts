@@ -4,7 +4,7 @@ import type { State } from '../state';
 import type { WriteLock } from './state';
 
 /** Whoever unlocks later than this may not be the one who gave the command. */
-export const HELD_MS = 60_000;
+const HELD_MS = 60_000;
 /** Android may ignore the request to open Sidelong, and then nobody has seen that a command waits. */
 const UNSEEN_MS = 10_000;
 

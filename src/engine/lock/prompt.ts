@@ -4,7 +4,7 @@ import { orError } from './calls';
 import type { WriteLock } from './state';
 
 /** The patched Keychain takes its prompt down after the same time. */
-export const PROMPT_MS = 60_000;
+const PROMPT_MS = 60_000;
 /** A prompt does not outlast leaving Sidelong, so on a return its answer is due at once. */
 const RETURN_MS = 3000;
 

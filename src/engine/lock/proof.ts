@@ -1,7 +1,7 @@
 import type { Context } from '../context';
 import type { Proof, WriteLock } from './state';
 
-export const PROOF_MS = 60_000;
+const PROOF_MS = 60_000;
 
 /** `busy`: an earlier change has not finished. */
 export type Refusal = 'needsProof' | 'busy';

@@ -3,7 +3,7 @@ import { inUse } from '../inputs/phoneStatus';
 import type { State } from '../state';
 import type { WriteLock } from './state';
 
-export const RELOCK_MS = 30_000;
+const RELOCK_MS = 30_000;
 
 function lockDue({ phone, lock }: State): 'no' | 'soon' | 'now' {
     if (!lock.hasPin) {

@@ -5,7 +5,7 @@ import { lockIsRead } from './select';
 import type { WriteLock } from './state';
 
 /** A Keystore that is silent for this long has failed. It is less than a held command lasts. */
-export const KEYSTORE_MS = 45_000;
+const KEYSTORE_MS = 45_000;
 const COPY_MS = 3000;
 
 /** Only a sound copy can say that there is no PIN. */
@@ -31,15 +31,16 @@ export function createStoredPin(context: Context, write: WriteLock) {
         followCopy();
     }
 
-    async function ask() {
-        const answer = await within(context, KEYSTORE_MS, orError(context, ports.secrets.hasPin()));
-        if (known()) {
-            return;
-        }
-        if (typeof answer === 'boolean') {
+    function onAnswer(answer: boolean | 'error') {
+        if (answer !== 'error' && !known()) {
             write({ locked: answer || get().lock.locked });
             record(answer);
-        } else {
+        }
+    }
+
+    async function ask() {
+        await within(context, KEYSTORE_MS, orError(context, ports.secrets.hasPin()).then(onAnswer));
+        if (!known()) {
             write({ keystore: 'failed' });
         }
     }

@@ -5,9 +5,9 @@ import { lockIsRead } from './select';
 import type { WriteLock } from './state';
 
 const MAX_ATTEMPTS = 5;
-export const WAIT_MS = 30_000;
+const WAIT_MS = 30_000;
 /** A restart forgets a wait that could not be stored, so such a guess is also held back before its check. */
-export const UNRECORDED_MS = 3000;
+const UNRECORDED_MS = 3000;
 
 /** `waiting`: refused unchecked, or wrong once too often. `lock.waitUntil` says for how long. */
 export type PinCheck = 'ok' | 'wrong' | 'waiting' | 'tooLong' | 'cancelled' | 'error';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
-import { KeyRound, Trash2, TriangleAlert } from '../../components/icons';
+import { KeyRound, Trash2 } from '../../components/icons';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { COMMON } from '../../constants/common';
@@ -26,11 +26,10 @@ function WayIn({ result, onResult }: WayInProps) {
     if (fault) {
         const retry = () => lock.retry().then(() => onResult(null));
         return (
-            <EmptyState
-                icon={TriangleAlert}
+            <Notice
                 title={LOCK.faults[fault]}
                 body={LOCK.faults.body}
-                action={{ label: COMMON.retry, onPress: retry }}
+                actions={[{ label: COMMON.retry, onPress: retry }]}
             />
         );
     }

@@ -3,6 +3,7 @@ import { Button } from '../../components/Button';
 import { FingerprintPattern, Smartphone } from '../../components/icons';
 import { COMMON } from '../../constants/common';
 import { LOCK } from '../../constants/lock';
+import { useBlockSecondTap } from '../../context/secondTap';
 import { fellBack } from '../../engine/lock/select';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
 import { ForgotPin } from './ForgotPin';
@@ -18,6 +19,7 @@ function Unlock() {
     const [forgot, setForgot] = useState(false);
     const { method, pending, storeFailed, result, prompt, retry, submit } = useUnlock(!forgot);
     const subtitle = useEngineState(state => (fellBack(state) ? LOCK.fellBack : LOCK.subtitle));
+    useBlockSecondTap(forgot);
 
     if (forgot) {
         return <ForgotPin onClose={() => setForgot(false)} />;

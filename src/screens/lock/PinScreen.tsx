@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Button } from '../../components/Button';
 import { COMMON } from '../../constants/common';
 import { LOCK, type LockResult, PIN } from '../../constants/lock';
+import { useBlockSecondTap } from '../../context/secondTap';
 import { useBack } from '../../hooks/useBack';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
 import type { ScreenProps } from '../../navigation/routes';
@@ -25,6 +26,7 @@ export function PinScreen({ route: { params }, navigation }: ScreenProps<'Pin'>)
     // Leaving calls off a check, but it could not stop the change that follows.
     const changing = step === 'changing';
     useBack(changing ? stay : null);
+    useBlockSecondTap(step === 'forgot');
 
     function askAgain(reason: LockResult) {
         setResult(reason);

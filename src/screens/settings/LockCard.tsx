@@ -4,7 +4,7 @@ import { KeyRound, Lock, LockOpen } from '../../components/icons';
 import { Notice } from '../../components/Notice';
 import { LinkRow, Row } from '../../components/Row';
 import { Segmented } from '../../components/Segmented';
-import { LOCK, LOCK_SETTINGS as WORDS } from '../../constants/lock';
+import { LOCK_SETTINGS as WORDS } from '../../constants/lock';
 import { fellBack, quickMethod } from '../../engine/lock/select';
 import type { State } from '../../engine/state';
 import { useEngineState } from '../../hooks/useEngine';
@@ -18,7 +18,7 @@ function lackOf(state: State): string | null {
         return null;
     }
     if (fellBack(state)) {
-        return LOCK.fellBack;
+        return WORDS.fellBack;
     }
     return methods.device ? WORDS.noBiometrics : WORDS.noScreenLock;
 }

@@ -45,6 +45,8 @@ export function ShortcutToolDialog({ navigation }: ScreenProps<'ShortcutTool'>) 
     const grant = { label: COMMON.grant, onPress: () => permissions.openPage('overlay') };
     return (
         <ChoiceDialog
+            // Mounted anew, so that a scrolled list goes back up to the notice.
+            key={String(refused)}
             staysOpen
             label={SETTINGS.tool}
             options={SHORTCUT_TOOLS}
