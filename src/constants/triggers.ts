@@ -19,10 +19,6 @@ export const TILT = {
     covered: 'Covered: tip it back',
     releasesAt: (angle: number) => `Lifts within ${degrees(angle)}`,
     coversAt: (angle: number) => `Covers from ${degrees(angle)}`,
-    unreachable: {
-        raise: 'Raising the phone cannot reach this angle from where you read. Lowering it can.',
-        lower: 'Lowering the phone cannot reach this angle from where you read. Raising it can.',
-    },
     rebaseline: 'Use this angle for reading',
     angle: 'Angle',
     hold: 'Hold time',

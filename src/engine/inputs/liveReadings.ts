@@ -4,11 +4,11 @@ import type { Cancel } from '../ports';
 /** Readings for a gauge go straight to its one watcher, past the store, and only when they change. */
 export function createLiveReadings<Reading>(onWatched: (watched: boolean) => void) {
     let watcher: ((reading: Reading) => void) | null = null;
-    let last: Reading | null = null;
+    let last: Reading | undefined;
 
     function attach(next: typeof watcher) {
         watcher = next;
-        last = null;
+        last = undefined;
         onWatched(next !== null);
     }
 

@@ -1,8 +1,10 @@
-import type { Settings } from '../../storage/documents';
 import type { Context } from '../context';
+import type { Angles } from '../motion/pose';
 import type { SensorSample } from '../motion/sample';
-import { createTiltDetector, type Pose, type TiltReading, type TiltRule } from '../motion/tilt';
+import { createTiltDetector, type TiltDetector, type TiltReading } from '../motion/tilt';
+import type { State } from '../state';
 import { createLiveReadings } from './liveReadings';
+import { inUse } from './phoneStatus';
 
 export interface TiltFacts {
     /** The phone is held past the threshold. */
@@ -13,78 +15,89 @@ export interface TiltFacts {
 
 export const NO_TILT: TiltFacts = { tilted: false, watched: false };
 
-/** In whole degrees. */
-export interface TiltGauge extends TiltReading {
-    baselinePitch: number;
-}
+const isArmed = ({ settings, snooze }: State) => settings.tilt.enabled && !snooze.active;
+const wantsSamples = (state: State) => isArmed(state) || state.tilt.watched;
 
-/** Feeds the accelerometer to the tilt detector, and records its verdict. */
-export function createTilt({ get, writerOf, storage }: Context) {
+/** Feeds the accelerometer to the tilt detector, and records its verdict. Only an angle that the user set is stored. */
+export function createTilt({ get, writerOf, watch, storage }: Context) {
     const write = writerOf('tilt');
-    const detector = createTiltDetector();
-    const gauge = createLiveReadings<TiltGauge>(watched => write({ watched }));
-    let rule: TiltRule | null = null;
-    let ruleSource: Settings['tilt'] | null = null;
+    /** In whole degrees; null while the reading angle is being taken. */
+    const gauge = createLiveReadings<TiltReading | null>(watched => write({ watched }));
+    let detector: TiltDetector | null = null;
+    /** The user has asked for a new angle, which is stored once it has been taken. */
+    let asked = false;
+    /** The process began in the middle of a spell of use, perhaps with the phone tipped away. */
+    let resuming = true;
 
-    const saveBaseline = (pose: Pose | null) =>
-        storage.save('tilt', { baselinePitch: pose?.pitch ?? null, baselineRoll: pose?.roll ?? 0 });
+    function startingAngle(): Angles | null {
+        const { baselinePitch: pitch, baselineRoll: roll, keepAngle } = get().settings.tilt;
+        return pitch !== null && !asked && (keepAngle || resuming) ? { pitch, roll } : null;
+    }
 
-    /** With no baseline, the first full second supplies one. It is stored only if the shield is on. */
-    function currentRule(settings: Settings['tilt']): TiltRule | null {
-        if (settings !== ruleSource || !rule) {
-            const { angleDeg, holdMs, sideways, baselinePitch, baselineRoll } = settings;
-            const baseline =
-                baselinePitch === null ? detector.restingPose() : { pitch: baselinePitch, roll: baselineRoll };
-            rule = baseline && { angleDeg, holdMs, sideways, baseline };
-            ruleSource = settings;
-            if (baseline && baselinePitch === null && settings.enabled) {
-                saveBaseline(baseline);
-            }
+    function storeAngle() {
+        const angles = detector?.readingAngle();
+        if (angles && get().settings.tilt.enabled) {
+            asked = false;
+            storage.save('tilt', { baselinePitch: angles.pitch, baselineRoll: angles.roll });
         }
-        return rule;
     }
 
     function forget() {
-        detector.reset();
-        rule = null;
+        detector = null;
+        resuming = false;
         write({ tilted: false });
     }
 
-    function rebaseline() {
-        detector.release();
-        rule = null;
+    function takeAnew(second: 'next' | 'latest') {
+        detector?.takeAnew(second);
         write({ tilted: false });
-        saveBaseline(detector.restingPose());
     }
+
+    watch(({ phone }) => inUse(phone), forget);
+    watch(wantsSamples, wanted => wanted || forget());
+    // What the gauge saw while the shield was off or snoozed must not cover the screen now.
+    watch(
+        isArmed,
+        armed =>
+            armed && detector && (get().settings.tilt.keepAngle && startingAngle() ? forget() : takeAnew('latest')),
+    );
+    // The angle to keep is the one in use, not one stored days ago.
+    watch(
+        ({ settings }) => settings.tilt.keepAngle,
+        keep => (asked ||= keep && detector !== null),
+    );
 
     return {
         actions: {
             watch: gauge.watch,
             setEnabled(on: boolean) {
-                const { canOverlay, hasAccelerometer } = get().phone;
-                if (!on) {
-                    storage.save('tilt', { enabled: false, baselinePitch: null });
-                } else if (canOverlay && hasAccelerometer) {
-                    storage.change('tilt', { enabled: true });
-                    rebaseline();
+                const { phone, settings } = get();
+                if (!on || (phone.canOverlay && phone.hasAccelerometer && !settings.tilt.enabled)) {
+                    storage.save('tilt', { enabled: on, baselinePitch: null, baselineRoll: 0 });
                 }
             },
         },
-        rebaseline,
+        rebaseline() {
+            asked = true;
+            takeAnew('next');
+        },
         onStop: forget,
         onSample(sample: SensorSample) {
-            const { settings, phone, tilt } = get();
-            if (!settings.tilt.enabled && !tilt.watched) {
-                return rule ? forget() : undefined;
+            const state = get();
+            if (!wantsSamples(state)) {
+                return;
             }
-            const verdict = detector.push(sample, phone.rotation, currentRule(settings.tilt));
+            detector ??= createTiltDetector(startingAngle());
+            const verdict = detector.push(sample, state.phone.rotation, state.settings.tilt);
+            const reading = detector.reading();
             if (verdict) {
                 write({ tilted: verdict === 'trigger' });
             }
-            const reading = tilt.watched && detector.reading();
-            if (reading && rule) {
-                const offset = Math.round(reading.offset) || 0;
-                gauge.send({ ...reading, offset, baselinePitch: Math.round(rule.baseline.pitch) });
+            if (asked || state.settings.tilt.baselinePitch === null) {
+                storeAngle();
+            }
+            if (state.tilt.watched) {
+                gauge.send(reading && { ...reading, offset: Math.round(reading.offset) || 0 });
             }
         },
     };

@@ -1,176 +1,156 @@
 import { record } from './history';
-import { keepsIncline, poseOf, startsTurn, type Pose } from './pose';
+import { createHold } from './hold';
+import { type Angles, anglesOf, offsetsOf, type Pose, poseAt, poseOf } from './pose';
+import { createReadingAngle, type Second, secondOf } from './readingAngle';
 import type { Rotation, SensorSample } from './sample';
+import { facingChange, handFollowed } from './turn';
 import { mean } from './vector';
-
-export type { Pose };
 
 export interface TiltRule {
     angleDeg: number;
     holdMs: number;
     sideways: boolean;
-    baseline: Pose;
+    /** The reading angle changes only when asked to. */
+    keepAngle: boolean;
 }
 
 export interface TiltReading {
-    /** Signed degrees from the baseline, to a tenth, on the axis that counts most now. */
+    /** Signed degrees from the reading angle, on the axis that counts most now. */
     offset: number;
-    axis: 'pitch' | 'roll';
+    axis: keyof Angles;
     /** From 0 to 1 towards the trigger, or towards the release while triggered. */
     hold: number;
 }
 
 export interface TiltDetector {
-    /** Decides at 10 Hz however fast it is fed. A null rule only tracks the pose; a new object restarts the hold. */
-    push(sample: SensorSample, rotation: Rotation, rule: TiltRule | null): 'trigger' | 'release' | null;
-    /** The same object until a decision changes it. */
+    /** Decides at 10 Hz however fast it is fed. A new rule object restarts the hold. */
+    push(sample: SensorSample, rotation: Rotation, rule: TiltRule): 'trigger' | 'release' | null;
+    /** Null while the reading angle is being taken, as is `readingAngle`. */
     reading(): TiltReading | null;
-    /** The mean of the last second, or null until that much has been seen. */
-    restingPose(): Pose | null;
-    /** Goes back to untriggered and keeps the pose history, for a new baseline. */
-    release(): void;
-    /** Forgets everything, for when the sensor stops. */
-    reset(): void;
+    readingAngle(): Angles | null;
+    /** Goes back to untriggered, and takes the `next` steady second, or the `latest` if that was steady. */
+    takeAnew(second: 'next' | 'latest'): void;
 }
 
 export const RELEASE_GAP_DEG = 10;
 
 const DECISION_MS = 100;
-const RESTING_MS = 1000;
-/** Ten samples at 10 Hz, with jitter. */
-const MIN_RESTING_MS = 850;
+const HISTORY_MS = 1000;
 /** About one footstep, over which a walker's accelerations cancel. */
 const SMOOTHING_MS = 450;
-/** How long a turned phone waits for Android to report the new display rotation. */
-const TURN_GRACE_MS = 1500;
 /** The error of readings rounded to 0.001 g, which must not keep an exact angle from counting. */
 const TOLERANCE_DEG = 0.08;
 
-/** Whether pitch, which ends at ±90°, can get `angleDeg` above and below the baseline. */
-export function reachable(baselinePitch: number, angleDeg: number): { raise: boolean; lower: boolean } {
-    const room = 90 - angleDeg + TOLERANCE_DEG;
-    return { raise: baselinePitch <= room, lower: baselinePitch >= -room };
+function leadingOffset(pose: Pose, from: Pose, { sideways }: TiltRule): Omit<TiltReading, 'hold'> {
+    const offsets = offsetsOf(pose, from);
+    const axis = sideways && Math.abs(offsets.roll) > Math.abs(offsets.pitch) ? 'roll' : 'pitch';
+    return { axis, offset: offsets[axis] };
 }
 
-function leadingAxis(pose: Pose, { sideways, baseline }: TiltRule): TiltReading['axis'] {
-    return sideways && Math.abs(pose.roll - baseline.roll) > Math.abs(pose.pitch - baseline.pitch) ? 'roll' : 'pitch';
-}
-
-/** Whether a pose is in the trigger zone or, once triggered, in the release zone. */
-function inZone(pose: Pose, rule: TiltRule, triggered: boolean): boolean {
-    const axis = leadingAxis(pose, rule);
-    const angle = Math.abs(pose[axis] - rule.baseline[axis]);
-    return triggered
-        ? angle <= rule.angleDeg - RELEASE_GAP_DEG + TOLERANCE_DEG
-        : angle >= rule.angleDeg - TOLERANCE_DEG;
-}
-
-export function createTiltDetector(): TiltDetector {
+/** One for each spell of use, such as from an unlock to the next lock. With no angle given, it takes its own. */
+export function createTiltDetector(given: Angles | null = null): TiltDetector {
     const history: SensorSample[] = [];
-    let rotation: Rotation = 0;
+    const angle = createReadingAngle(given && poseAt(given));
+    const hold = createHold();
+    let display: Rotation | null = null;
+    /** The rotation that says which edge is the top, for the hand that holds the phone. */
+    let held: Rotation = 0;
     let lastRule: TiltRule | null = null;
+    let second: Second | null = null;
     let reading: TiltReading | null = null;
     let triggerPose: Pose | null = null;
-    let decisionDue = 0;
     let unbrokenSince = 0;
-    let restartedAt = 0;
-    let heldSince: number | null = null;
-    let turnedSince: number | null = null;
+    let decidedAt = 0;
 
-    function restartHold(now: number) {
-        restartedAt = now;
-        heldSince = null;
-        turnedSince = null;
-        if (reading && reading.hold > 0) {
-            reading = { ...reading, hold: 0 };
-        }
+    function tiltUnderWay({ angleDeg }: TiltRule): boolean {
+        const from = angle.pose();
+        const tipping = from && second && !second.steady && facingChange(second.later, from) >= angleDeg / 2;
+        return Boolean(tipping || reading?.hold);
     }
 
-    /** Until Android reports the new rotation, a turn to landscape reads as a tilt. */
-    function awaitsRotation(step: SensorSample[], from: Pose, now: number): boolean {
-        // The later half of the step shows a turn sooner, and is still steadier than one sample.
-        const poses = [step, step.slice(Math.floor(step.length / 2))].map(part => poseOf(mean(part), rotation));
-        const isTurned = turnedSince === null ? startsTurn : keepsIncline;
-        if (!poses.some(pose => isTurned(pose, from))) {
-            return false;
+    function onRotation(rotation: Rotation, rule: TiltRule, now: number) {
+        if (display === null) {
+            held = rotation;
+        } else if (!rule.keepAngle && !triggerPose && !tiltUnderWay(rule)) {
+            angle.takeAnew(now);
         }
-        turnedSince ??= now;
-        return now - turnedSince < TURN_GRACE_MS;
+        display = rotation;
     }
 
-    function decide(newest: SensorSample, rule: TiltRule) {
-        const { t } = newest;
+    function judge(step: SensorSample[], from: Pose, rule: TiltRule, now: number) {
         const triggered = triggerPose !== null;
-        const step = history.filter(sample => t - sample.t <= SMOOTHING_MS);
-        const pose = poseOf(mean(step), rotation);
-        const counts = (sample: SensorSample) =>
-            sample.t >= restartedAt && inZone(poseOf(sample, rotation), rule, triggered);
-        const smoothedIn = inZone(pose, rule, triggered);
-        const newestIn = counts(newest);
-
-        // The mean says whether the phone is in the zone. Raw samples say since when, so smoothing adds no delay.
-        if (smoothedIn) {
-            heldSince ??= step.find(counts)?.t ?? null;
-        } else if (!newestIn && heldSince !== null) {
-            restartHold(t);
-        }
-        if (heldSince !== null && awaitsRotation(step, triggerPose ?? rule.baseline, t)) {
-            heldSince = t;
-        }
-
-        const hold = heldSince === null ? 0 : Math.min(1, (t - heldSince) / rule.holdMs);
-        const axis = leadingAxis(pose, rule);
-        const offset = Math.round((pose[axis] - rule.baseline[axis]) * 10) / 10 || 0;
-        if (offset !== reading?.offset || axis !== reading.axis || hold !== reading.hold) {
-            reading = { offset, axis, hold };
-        }
-        if (hold < 1 || !smoothedIn || !newestIn) {
+        const pose = poseOf(mean(step), held);
+        const { heldMs, inZone } = hold.measure(step, held, triggerPose ?? from, each => {
+            const degrees = Math.abs(leadingOffset(each, from, rule).offset);
+            return triggered
+                ? degrees <= rule.angleDeg - RELEASE_GAP_DEG + TOLERANCE_DEG
+                : degrees >= rule.angleDeg - TOLERANCE_DEG;
+        });
+        const done = inZone && heldMs >= rule.holdMs;
+        reading = { ...leadingOffset(pose, from, rule), hold: done ? 0 : Math.min(1, heldMs / rule.holdMs) };
+        if (!done) {
             return null;
         }
         triggerPose = triggered ? null : pose;
-        restartHold(t);
+        hold.restart(now);
         return triggered ? 'release' : 'trigger';
     }
 
+    function decide(now: number, rotation: Rotation, rule: TiltRule) {
+        const step = history.filter(sample => now - sample.t <= SMOOTHING_MS);
+        if (held !== rotation && handFollowed(mean(step), rotation, held)) {
+            held = rotation;
+            hold.restart(now);
+        }
+        second = secondOf(history, held);
+        angle.settle(second);
+        if (!rule.keepAngle && !triggerPose) {
+            angle.watchForPickUp(second);
+            angle.follow(second, reading?.hold ? 0 : now - decidedAt);
+        }
+        decidedAt = now;
+        reading = null;
+        const from = angle.pose();
+        if (!from) {
+            hold.restart(now);
+        }
+        return from && judge(step, from, rule, now);
+    }
+
     return {
-        push(sample, displayRotation, rule) {
-            const outcome = record(history, sample, RESTING_MS);
-            if (outcome === 'broken' || displayRotation !== rotation || rule !== lastRule) {
-                rotation = displayRotation;
+        push(sample, rotation, rule) {
+            const { t } = sample;
+            const outcome = record(history, sample, HISTORY_MS);
+            if (rotation !== display) {
+                onRotation(rotation, rule, t);
+            }
+            if (outcome === 'broken' || rule !== lastRule) {
                 lastRule = rule;
-                restartHold(sample.t);
+                hold.restart(t);
             }
             if (outcome === 'broken') {
-                unbrokenSince = sample.t;
-                decisionDue = sample.t + DECISION_MS;
+                unbrokenSince = decidedAt = t;
+                angle.restartClock(t);
             }
-            if (!rule) {
-                reading = null;
-            }
-            if (!rule || outcome !== 'added') {
+            if (outcome !== 'added') {
                 return null;
             }
             // Decide on the sample nearest the due time, so that a slightly early one at 10 Hz is not skipped.
-            const interval = sample.t - history[history.length - 2]!.t;
-            if (sample.t + interval / 2 < decisionDue) {
-                return null;
-            }
-            decisionDue = sample.t + DECISION_MS;
-            return decide(sample, rule);
+            const interval = t - history[history.length - 2]!.t;
+            return t + interval / 2 < decidedAt + DECISION_MS ? null : decide(t, rotation, rule);
         },
         reading: () => reading,
-        restingPose() {
-            const newest = history[history.length - 1];
-            return newest && newest.t - unbrokenSince >= MIN_RESTING_MS ? poseOf(mean(history), rotation) : null;
+        readingAngle() {
+            const pose = angle.pose();
+            return pose && anglesOf(pose);
         },
-        release() {
-            triggerPose = null;
-            restartHold(history[history.length - 1]?.t ?? 0);
-        },
-        reset() {
-            history.length = 0;
-            triggerPose = null;
-            reading = null;
+        takeAnew(which) {
+            triggerPose = reading = null;
+            hold.restart(decidedAt);
+            angle.takeAnew(which === 'latest' ? Math.max(unbrokenSince, decidedAt - HISTORY_MS) : decidedAt);
+            if (second?.t === decidedAt) {
+                angle.settle(second);
+            }
         },
     };
 }

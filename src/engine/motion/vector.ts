@@ -29,3 +29,14 @@ export function mean(vectors: readonly Vector[]): Vector {
     }
     return add(ZERO, sum, 1 / vectors.length);
 }
+
+export const DEGREES = 180 / Math.PI;
+
+/** The same direction, with a length of 1. A phone in free fall has none, and stays at zero. */
+export function unit(vector: Vector): Vector {
+    return add(ZERO, vector, 1 / (magnitude(vector) || 1));
+}
+
+export function degreesBetween(a: Vector, b: Vector): number {
+    return Math.acos(Math.max(-1, Math.min(1, dot(unit(a), unit(b))))) * DEGREES;
+}

@@ -24,26 +24,18 @@ function arc(from: number, to: number, radius = RING) {
 interface DialProps {
     triggerAt: number;
     releaseAt: number;
-    reach: { lower: boolean; raise: boolean };
-    /** Null before the first reading. */
+    /** Null while the reading angle is being taken. */
     offset: number | null;
     hold: number;
 }
 
-export function Dial({ triggerAt, releaseAt, reach, offset, hold }: DialProps) {
+export function Dial({ triggerAt, releaseAt, offset, hold }: DialProps) {
     const palette = usePalette();
     const zone = { fill: 'none', strokeWidth: 9 };
-    const far = (side: 1 | -1, reached: boolean) => (
-        <Path
-            {...zone}
-            d={arc(side * (triggerAt + GAP), side * END)}
-            {...(reached ? { stroke: palette.zone.alert } : { stroke: palette.quiet, strokeDasharray: [2, 5] })}
-        />
-    );
     return (
         <Svg {...DIAL}>
-            {far(-1, reach.lower)}
-            {far(1, reach.raise)}
+            <Path {...zone} d={arc(-triggerAt - GAP, -END)} stroke={palette.zone.alert} />
+            <Path {...zone} d={arc(triggerAt + GAP, END)} stroke={palette.zone.alert} />
             <Path {...zone} d={arc(-releaseAt - GAP, GAP - triggerAt)} stroke={palette.zone.caution} />
             <Path {...zone} d={arc(releaseAt + GAP, triggerAt - GAP)} stroke={palette.zone.caution} />
             <Path {...zone} d={arc(GAP - releaseAt, releaseAt - GAP)} stroke={palette.zone.good} />

@@ -4,15 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { degrees } from '../../constants/common';
 import { TILT } from '../../constants/triggers';
-import { reachable, RELEASE_GAP_DEG } from '../../engine/motion/tilt';
-import type { TiltGauge } from '../../engine/inputs/tilt';
+import { RELEASE_GAP_DEG, type TiltReading } from '../../engine/motion/tilt';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
 import { type Palette, RADIUS, SPACE, usePalette } from '../../theme';
 import { Dial, DIAL } from './Dial';
 
-const EITHER_WAY = { lower: true, raise: true };
-
-function captionOf(reading: TiltGauge | null, tilted: boolean) {
+function captionOf(reading: TiltReading | null, tilted: boolean) {
     if (!reading) {
         return TILT.waiting;
     }
@@ -35,16 +32,15 @@ function ZoneKey({ tone, text }: ZoneKeyProps) {
     );
 }
 
-/** The live angle from the baseline. The sensor runs for it only while the tab is in front. */
+/** The live angle from the reading angle. The sensor runs for it only while the tab is in front. */
 export function Gauge() {
     const { tilt } = useEngine();
     const triggerAt = useEngineState(state => state.settings.tilt.angleDeg);
     const tilted = useEngineState(state => state.outcome.shown.reason === 'tilt');
-    const [reading, setReading] = useState<TiltGauge | null>(null);
+    const [reading, setReading] = useState<TiltReading | null>(null);
     useFocusEffect(useCallback(() => tilt.watch(setReading), [tilt]));
 
     const releaseAt = triggerAt - RELEASE_GAP_DEG;
-    const reach = reading ? reachable(reading.baselinePitch, triggerAt) : EITHER_WAY;
     const angle = degrees(Math.abs(reading?.offset ?? 0));
     const caption = captionOf(reading, tilted);
     return (
@@ -53,7 +49,6 @@ export function Gauge() {
                 <Dial
                     triggerAt={triggerAt}
                     releaseAt={releaseAt}
-                    reach={reading?.axis === 'roll' && Math.abs(reading.offset) > RELEASE_GAP_DEG ? EITHER_WAY : reach}
                     offset={reading && reading.offset}
                     hold={reading?.hold ?? 0}
                 />
@@ -70,11 +65,6 @@ export function Gauge() {
                 <ZoneKey tone="good" text={TILT.releasesAt(releaseAt)} />
                 <ZoneKey tone="alert" text={TILT.coversAt(triggerAt)} />
             </View>
-            {!(reach.lower && reach.raise) && (
-                <Text variant="detail" ink="caution" centred>
-                    {TILT.unreachable[reach.lower ? 'raise' : 'lower']}
-                </Text>
-            )}
         </>
     );
 }

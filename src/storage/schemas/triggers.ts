@@ -19,6 +19,7 @@ export const TRIGGER_SCHEMAS = {
         sideways: flag,
         /** "Keep one angle": the reading angle changes only when the user sets it. */
         keepAngle: flag,
+        /** The reading angle that the user last set. A roll beyond ±90° means that the glass faces down. */
         baselinePitch: orNull(between(-90, 90)),
         baselineRoll: v.fallback(between(-180, 180), 0),
     }),
