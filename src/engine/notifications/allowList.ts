@@ -6,8 +6,8 @@ import { createPacer } from './pacer';
 
 type Rules = Settings['notificationRules']['rules'];
 
-export const REMEMBERED_APPS = 100;
-export const SAVE_GAP_MS = 5000;
+const REMEMBERED_APPS = 100;
+const SAVE_GAP_MS = 5000;
 
 /** Forgets the oldest of the rules that do nothing but keep an app listed. */
 function trimmed(rules: Rules): Rules {

@@ -1,9 +1,9 @@
 import type { NotificationFacts } from './ports';
 
 /** A notification that does not say what it is, and comes again this soon, is updating itself. */
-export const UPDATE_MS = 2000;
+const UPDATE_MS = 2000;
 /** A summary and a child this close together are one piece of news. */
-export const GROUP_MS = 5000;
+const GROUP_MS = 5000;
 const REMEMBERED = 500;
 
 const MESSAGE_CATEGORIES = ['msg', 'email', 'social'];

@@ -5,7 +5,7 @@ export type FilterStatus =
     | 'needsAccess'
     | 'off'
     | 'notConnected'
-    /** The allow list is so. */
+    /** This and the next are said of the allow list. */
     | 'unreadable'
     | 'damaged'
     | 'needsPost'

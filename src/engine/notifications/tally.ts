@@ -4,7 +4,7 @@ import { createNewsJudge, fingerprint } from './news';
 import type { NotificationFacts } from './ports';
 
 const DAY_MS = 86_400_000;
-export const STORED_FINGERPRINTS = 64;
+const STORED_FINGERPRINTS = 64;
 
 /** Keeps the count of what was hidden today. */
 export function createTally({ get, storage, ports }: Context) {
