@@ -192,6 +192,17 @@ describe('the Black surround', () => {
         expect(band(phone).takesTouches).toBe(true);
     });
 
+    test('stays, with its handle, through each retry of a Full cover window that fails', async () => {
+        const phone = await black();
+        const seen = new Set();
+        phone.store.subscribe(({ scene }) => seen.add(Boolean(scene?.band.takesTouches && scene.handle)));
+        phone.setFault('fullCoverWindow', { fail: true });
+        phone.grant('fullCover', { force: true });
+        await phone.advance(60_000);
+        expect(phone.protection().obstacles).toContain('fullCoverWindow');
+        expect([...seen]).toEqual([true]);
+    });
+
     test('lets touches go after Off even when hiding it fails', async () => {
         const phone = await black();
         await press(phone, 'adjust');
