@@ -24,7 +24,7 @@ describe('an unknown front app counts as private', () => {
         ['an update', phone => phone.update()],
         ['Full cover reconnecting', phone => phone.reconnectFullCover()],
     ])('after %s, until Android names it', async (_, disturb) => {
-        const phone = await inApp(bank);
+        const phone = await inApp(bank, {}, { stillApps: true });
         disturb(phone);
         await phone.advance(REBIND_MS);
         expect(await everBare(phone, () => {})).toBe(false);

@@ -119,7 +119,7 @@ describe('three crashes in a few minutes', () => {
             expect([phone.state.crashTimes.length, phone.pendingTimers]).toEqual([3, 0]);
             expect(phone.state).toMatchObject({
                 notice: null,
-                alarmAt: null,
+                sticky: false,
                 scene: { panic: null },
                 warning: { body: 'Sidelong stopped after three crashes' },
                 tile: { detail: 'Crashed · Try again' },

@@ -1,21 +1,25 @@
 import type { AppRule } from '../../storage/documents';
 import type { State } from '../state';
 
-/** Every change of state asks for the counts, so each set of rules is counted once. */
-const counted = new WeakMap<object, Record<AppRule, number>>();
+/** Every change of state asks about them, so each set of rules is sorted once. */
+const sorted = new WeakMap<object, Record<AppRule, string[]>>();
 
-export function countApps(state: State, rule: AppRule): number {
+function appsWith(state: State, rule: AppRule): string[] {
     const { rules } = state.settings.appRules;
-    let counts = counted.get(rules);
-    if (!counts) {
-        counts = { always: 0, never: 0 };
-        for (const each of Object.values(rules)) {
-            counts[each]++;
+    let apps = sorted.get(rules);
+    if (!apps) {
+        apps = { always: [], never: [] };
+        for (const [app, each] of Object.entries(rules)) {
+            apps[each].push(app);
         }
-        counted.set(rules, counts);
+        sorted.set(rules, apps);
     }
-    return counts[rule];
+    return apps[rule];
 }
+
+export const privateApps = (state: State) => appsWith(state, 'always');
+
+export const countApps = (state: State, rule: AppRule) => appsWith(state, rule).length;
 
 export const hasPrivateApps = (state: State) => countApps(state, 'always') > 0;
 

@@ -2,7 +2,7 @@ import { OWN_PACKAGE, SYSTEM_UI } from '../apps/packages';
 import type { Context } from '../context';
 import type { FrontWindow } from '../events';
 import type { State } from '../state';
-import { hasAppRules, ruleOf } from './appRules';
+import { hasAppRules, privateApps, ruleOf } from './appRules';
 
 /** The app just left stays on screen for the length of the transition. */
 export const LEAVE_MS = 700;
@@ -88,6 +88,10 @@ export function createFrontApp({ get, writerOf, watch, deadlines, ports }: Conte
             rivals: [],
         };
         update({});
+        if (stay.app === null && followed(get())) {
+            // The first event may be a late one, from the app that a private one has just replaced.
+            expectLateEvents({ recent: privateApps(get()) });
+        }
     }
 
     function expectLateEvents(change: Partial<Stay>) {

@@ -40,12 +40,14 @@ export function createWindowOutput({ get, ports, report }: Context, record: Reco
         if (!equal(scene, drawn)) {
             await draw(scene);
         }
-        const { shown, fallback } = get().outcome;
+        const { shown } = get().outcome;
         if (cover.reason === 'tilt' && !['tilt', 'panic'].includes(shown.reason)) {
             ports.phone.haptic();
         }
-        const onFallback = fallback && scene?.host === 'overlay';
-        record({ shown: cover, fallback: onFallback }, { show: false, hide: false, fullCoverWindow: onFallback });
+        record({ shown: cover }, { show: false, hide: false });
+        if (scene?.host !== 'overlay') {
+            record({ fallback: false }, { fullCoverWindow: false });
+        }
     }
 
     function onFailure(error: unknown, { scene }: Drawing) {

@@ -1,9 +1,11 @@
 import type { Context } from '../context';
+import type { State } from '../state';
 import { type Command, COMMANDS, needsUnlock, type Targets } from './commands';
 import { resolve } from './resolve';
 
 /** A command carried out later than this would be a surprise. */
 const WAIT_MS = 60_000;
+const OPENING_MS = 3000;
 
 interface Lock {
     /** Has the user unlock Sidelong, and then calls `run`. */
@@ -15,18 +17,31 @@ interface Lock {
 export function createCommandRunner({ get, watch, storage, deadlines, ports }: Context, targets: Targets, lock: Lock) {
     const expiry = deadlines.alarm();
     let waiting: Command | null = null;
+    /** A button that needs the unlock opens Sidelong before its command arrives. It means the place where it was pressed. */
+    let outside: State | undefined;
+    let openedAt = -Infinity;
+
+    watch(
+        state => (state.launch.ready && state.phone.app !== 'visible' ? state : outside),
+        state => (outside = state),
+    );
+    watch(
+        ({ screens }) => screens.visits,
+        () => (openedAt = ports.clock.now()),
+    );
 
     function attempt(command: Command) {
         const { effect, needs = [] } = COMMANDS[command];
-        const state = get();
+        const locked = needsUnlock(get(), command);
+        const state = locked && ports.clock.now() < openedAt + OPENING_MS ? (outside ?? get()) : get();
         const now = resolve(state);
-        const { unreadable } = state.storage;
+        const { unreadable } = get().storage;
         const applies = now.commands.includes(command);
         const run = () => effect({ ...targets, storage, ports, state, now, send: attempt });
 
         if (applies ? needs.some(name => unreadable.includes(name)) : unreadable.includes('guard')) {
             waiting = command;
-        } else if (applies && needsUnlock(state, command)) {
+        } else if (applies && locked) {
             targets.intent.closeControls();
             lock.hold(command, () => resolve(get()).panicking || run());
         } else if (applies) {

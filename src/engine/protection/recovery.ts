@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import { inUse } from '../inputs/phoneStatus';
 import type { State } from '../state';
+import { featuresInUse } from './obstacles';
 import { resolve } from './resolve';
 
 export const FIRST_RETRY_MS = 250;
@@ -13,11 +14,16 @@ const storageFails = ({ storage }: State) => storage.saveFailed || storage.unrea
 const countFailures = (state: State) =>
     state.outcome.failed.length + Number(storageFails(state)) + Number(state.filter.failing);
 
-/** Were the process to die or be frozen now, something wanted would stay undone. */
-function unfinished(state: State): boolean {
-    const { launch, outcome, recovery } = state;
+/** An alarm is set whenever something wanted would stay undone, were the process to die or be frozen. */
+function alarmMs(state: State): number | null {
+    const { launch, outcome, recovery, phone } = state;
+    if (recovery.crashing) {
+        // It restarts nothing. It only sees to it that there is a process to hear the unlock.
+        return CRASH_WINDOW_MS;
+    }
     const starting = !launch.ready || (resolve(state).runsService && !outcome.serviceRunning);
-    return !recovery.crashing && (starting || countFailures(state) > 0);
+    const suspended = !phone.canOverlay && featuresInUse(state).some(feature => feature !== 'guard');
+    return starting || suspended || countFailures(state) > 0 ? LONGEST_RETRY_MS : null;
 }
 
 /**
@@ -31,13 +37,11 @@ export function createRecovery(
     const write = writerOf('recovery');
     const nextTry = deadlines.alarm();
 
-    const setAlarm = (wanted: boolean) => ports.clock.setAlarm(wanted ? LONGEST_RETRY_MS : null);
-
     /** Does nothing while nothing fails. */
     function retry() {
         const state = get();
-        if (unfinished(state)) {
-            setAlarm(true);
+        if (alarmMs(state) !== null) {
+            ports.clock.setAlarm(alarmMs(state));
         }
         if (storageFails(state)) {
             storage.sync();
@@ -66,9 +70,9 @@ export function createRecovery(
     const wall = ports.clock.wall();
     const crashes = ports.phone.crashTimes().filter(at => at <= wall && wall - at < CRASH_WINDOW_MS);
     write({ crashing: crashes.length >= CRASH_LIMIT });
-    setAlarm(unfinished(get()));
+    ports.clock.setAlarm(alarmMs(get()));
 
-    watch(unfinished, setAlarm);
+    watch(alarmMs, ms => ports.clock.setAlarm(ms));
     watch(countFailures, (count, before) => {
         if (count > before) {
             retryIn(FIRST_RETRY_MS);
