@@ -46,6 +46,15 @@ describe('a reset', () => {
         expect([await reset(phone), phone.state.stored]).toEqual(['ok', {}]);
     });
 
+    test.each(['pause', 'panicDim'])('ends a %s that began while it was under way', async command => {
+        const phone = await openPhone(GUARD_ON, { faults: { storageWrite: { lagMs: 500 } } });
+        const resetting = phone.app.settings.reset();
+        phone.send({ type: 'command', command });
+        expect(await after(phone, 5000, resetting)).toBe('ok');
+        await phone.act(() => phone.app.send('on'));
+        expect(phone.state.scene).toMatchObject({ panic: null });
+    });
+
     test('with no PIN is the way out of settings that cannot be read', async () => {
         const phone = await openPhone(WARM, { faults: { storageRead: FAILS } });
         expect([await reset(phone), phone.state.stored, phone.engineState().storage.unreadable]).toEqual([

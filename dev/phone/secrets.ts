@@ -9,7 +9,7 @@ export function digestPin(pin: string): string {
     return [...pin].reduce((sum, digit) => (sum * 48271 + digit.charCodeAt(0)) % 2147483647, 7).toString(36);
 }
 
-export function availableMethods(state: Pick<PhoneState, 'hasScreenLock' | 'hasFingerprint'>) {
+function availableMethods(state: PhoneState) {
     return { device: state.hasScreenLock, biometric: state.hasScreenLock && state.hasFingerprint };
 }
 

@@ -45,6 +45,13 @@ describe('while the Keystore is slow', () => {
         expect([phone.state.scene, phone.status.app]).toEqual([null, 'closed']);
     });
 
+    test('with no PIN, a look into Sidelong meanwhile does not lose the command', async () => {
+        const phone = await coldCommand('off');
+        await phone.act(() => [phone.openApp(), phone.goHome()]);
+        await phone.advance(30_000);
+        expect(phone.state.scene).toBeNull();
+    });
+
     test('with no PIN, an On that follows an Off stands', async () => {
         const phone = await coldCommand('off');
         phone.send({ type: 'command', command: 'on' });
@@ -110,7 +117,11 @@ describe('when the Keystore fails', () => {
     test('a PIN that the settings do not know of cannot be written over', async () => {
         const phone = await openPhone({}, { ...WITH_PIN, ...FAILING });
         phone.setFault('secrets');
-        expect(await phone.app.lock.setPin(OTHER_PIN)).toBe('error');
+        phone.failNext('secrets');
+        expect([await phone.app.lock.setPin(OTHER_PIN), await phone.app.lock.setPin(OTHER_PIN)]).toEqual([
+            'error',
+            'error',
+        ]);
         expect([locked(phone), phone.state.pinDigest]).toEqual([true, WITH_PIN.pinDigest]);
     });
 
@@ -138,4 +149,11 @@ test.each([
     phone.setFault(part);
     await phone.app.lock.retry();
     expect([lockFault(phone.engineState()), await phone.app.lock.recoverPin()]).toEqual([null, 'ok']);
+});
+
+test('a Keystore that fails only after the start is named too', async () => {
+    const phone = coldPhone(BIOMETRIC, WITH_KEY);
+    await phone.act(() => phone.send({ type: 'wake' }));
+    await phone.act(() => [phone.setFault('secrets', FAILS), phone.openApp()]);
+    expect([lockState(phone).keystore, lockFault(phone.engineState())]).toEqual(['answered', 'keystore']);
 });

@@ -113,6 +113,13 @@ describe('the guard under Android’s prompt', () => {
         expect(phone.state.scene).toBeNull();
     });
 
+    test('goes too when Android’s credential screen has stopped the Activity meanwhile', async () => {
+        const phone = await offAtThePrompt();
+        await phone.act(() => phone.send({ type: 'status', status: { ...phone.status, app: 'hidden' } }));
+        await phone.act(() => phone.answerPrompt('accept'));
+        expect(phone.state.scene).toBeNull();
+    });
+
     test.each([300, 5000])('covers a shade that is opened after %d ms', async ms => {
         const phone = await offAtThePrompt();
         await phone.advance(ms);
@@ -166,6 +173,22 @@ test('a prompt that is accepted after its minute changes nothing', async () => {
     expect(await after(phone, 60_000, phone.app.lock.setMethod('device'))).toBe('cancelled');
     await phone.act(() => phone.answerPrompt('accept'));
     expect(method(phone)).toBe('none');
+});
+
+test('a late answer to one prompt is not taken for the next', async () => {
+    const phone = await openPhone(BIOMETRIC, WITH_KEY);
+    await after(phone, 60_000, phone.app.lock.unlockQuickly());
+    phone.configure({ promptHangs: true });
+    const recovering = phone.app.lock.recoverPin();
+    phone.answerPrompt('accept');
+    expect([await after(phone, 1000, recovering), lockState(phone).proof]).toEqual(['unanswered', null]);
+});
+
+test('a double tap opens one prompt, whose answer counts', async () => {
+    const phone = await openPhone(BIOMETRIC, WITH_KEY);
+    await phone.act(() => [phone.app.lock.unlockQuickly(), phone.app.lock.unlockQuickly()]);
+    await phone.act(() => phone.answerPrompt('accept'));
+    expect([phone.calls['secrets.authenticate'], locked(phone)]).toEqual([1, false]);
 });
 
 test('the guard over the lock screen is whole and at most 40 %', async () => {
