@@ -54,7 +54,7 @@ export function createWindowOutput({ get, ports, report }: Context, record: Reco
         report(error);
         drawn = undefined;
         if (scene?.host === 'accessibility') {
-            record({ fallback: true }, { fullCoverWindow: true });
+            record({ fallback: true }, { fullCoverWindow: get().phone.fullCover });
         } else {
             record(scene ? { shown: NO_COVER } : {}, { show: scene !== null, hide: scene === null });
         }
