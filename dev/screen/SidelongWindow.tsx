@@ -3,10 +3,22 @@ import type { Activity } from '../activity/contract';
 import { PACKAGES } from '../phone';
 import { boot, phone, useFrame, usePhoneFields } from '../simulator';
 import { useBack } from './back';
-import { watchTextFields } from './textFields';
+import { focusedField, watchTextFields } from './textFields';
 
-function onLoad({ currentTarget: { contentWindow } }: SyntheticEvent<HTMLIFrameElement>) {
+/** Keeps `--keyboard` in the frame at the height that the keyboard hides of it. */
+function watchKeyboard(frame: HTMLIFrameElement) {
+    const room = frame.parentElement!;
+    new ResizeObserver(() => {
+        const hidden = frame.offsetHeight - room.offsetHeight;
+        frame.contentDocument?.documentElement.style.setProperty('--keyboard', `${hidden}px`);
+        focusedField()?.scrollIntoView({ block: 'nearest' });
+    }).observe(room);
+}
+
+function onLoad({ currentTarget: frame }: SyntheticEvent<HTMLIFrameElement>) {
+    const { contentWindow } = frame;
     if (contentWindow) {
+        watchKeyboard(frame);
         watchTextFields(contentWindow.document);
         contentWindow.addEventListener('pointerdown', () => phone.touchApp(PACKAGES.sidelong), true);
         boot(contentWindow.sidelong);

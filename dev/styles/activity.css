@@ -21,3 +21,8 @@ body,
 body {
     user-select: none;
 }
+
+/* react-native-web's KeyboardAvoidingView does nothing. */
+[data-testid='keyboard-avoiding'] {
+    padding-bottom: var(--keyboard, 0) !important;
+}
