@@ -21,6 +21,8 @@ test('Settings asks Android to add the tile and the widget, which then follow th
     await sim.openShade();
     await expect(sim.tile.or(sim.widget)).toHaveText(['Screen Guard On', 'Screen Guard On']);
     await tapAction(sim, 'Off');
+    await expect(sim.shade).toBeHidden();
+    await sim.openShade();
     await expect(sim.tile.or(sim.widget)).toHaveText(['Screen Guard Off', 'Screen Guard Off']);
 });
 

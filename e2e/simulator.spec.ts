@@ -41,11 +41,13 @@ test('in a small laptop window the whole phone shows, and drags follow the point
     });
     await expect(sim.screen).toBeInViewport({ ratio: 1 });
 
+    await sim.open('Messages');
     const handle = sim.overlay.getByRole('button', { name: 'Reading window handle' });
     const before = (await handle.boundingBox())!;
     await drag(handle, 0, -150);
     expect(Math.abs(before.y - 150 - (await handle.boundingBox())!.y)).toBeLessThan(3);
 
+    await sim.open('Sidelong');
     await drag(appSlider(sim, 'Intensity'), 1, 0);
     await expect(appSlider(sim, 'Intensity')).toHaveAttribute('aria-valuenow', /^4[4-6]$/);
 });
@@ -126,6 +128,12 @@ test('the navigation bar’s buttons follow the app’s own theme', async ({ sim
     await expect(bar).toHaveCSS('color', 'rgb(238, 240, 243)');
     await sim.press('Home');
     await expect(bar).toHaveCSS('color', 'rgb(27, 30, 35)');
+});
+
+test('the bars keep their dark icons over the light cover of Sidelong’s light theme', async ({ sim }) => {
+    await sim.start({ settings: { guard: { guardEnabled: true } } });
+    await expect(sim.overlay).toBeVisible();
+    await expect(sim.screen.getByRole('navigation')).toHaveCSS('color', 'rgb(27, 30, 35)');
 });
 
 test('the guide ticks off each step as it is done', async ({ sim, page }) => {

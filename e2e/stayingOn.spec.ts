@@ -1,5 +1,5 @@
 import { expect, type Simulator, test } from './fixtures';
-import { appButton, appText, guardSwitch, notices, stopTime, tapAction } from './support/steps';
+import { appButton, appText, guardSwitch, notices, stopTime } from './support/steps';
 
 const GUARDED = { tileAdded: true, widgetAdded: true, settings: { guard: { guardEnabled: true } } };
 const REFUSED = 'Sidelong cannot run in the background';
@@ -43,10 +43,11 @@ test('a restart refused in Settings says so, and recovers once Settings is left'
     await expect(notices(sim)).not.toContainText(REFUSED);
 });
 
-const TRY_AGAIN: Record<string, (sim: Simulator) => Promise<void>> = {
-    Home: sim => appButton(sim, 'Try again').click(),
-    'the tile': sim => sim.openShade().then(() => sim.tile.click()),
-    'the notification': sim => tapAction(sim, 'Try again'),
+const TRY_AGAIN = {
+    Home: (sim: Simulator) => sim.press('Back').then(() => appButton(sim, 'Try again').click()),
+    'the tile': (sim: Simulator) => sim.tile.click(),
+    'the notification': (sim: Simulator) =>
+        notices(sim).getByRole('button', { name: 'Try again', exact: true }).click(),
 };
 
 for (const [place, tryAgain] of Object.entries(TRY_AGAIN)) {
@@ -58,9 +59,8 @@ for (const [place, tryAgain] of Object.entries(TRY_AGAIN)) {
         await sim.openShade();
         await expect(sim.tile).toHaveText('Screen Guard May stop · Try again');
         await expect(notices(sim)).toContainText(REFUSED);
-        await sim.press('Back');
 
-        // With time stopped, no automatic retry can do the button's work.
+        // With time stopped and the shade already open, no automatic retry can do the button's work.
         await stopTime(sim);
         await sim.choose('Faults', 'Foreground service', 'Works');
         await expect(sim.reading('Service')).toHaveText('Stopped');

@@ -41,9 +41,10 @@
     position: absolute;
     width: 100%;
 
-    /* The bars lie over an ordinary overlay and stay bright. */
+    /* The bars lie over an ordinary overlay and stay bright. Over Sidelong they take the colour that it asks for. */
     &[data-ink='light-content'],
-    :is(.overlay, .scrim) ~ &:not(.shade ~ *) {
+    .scrim ~ &:not(.shade ~ *),
+    .overlay ~ &:not(.shade ~ *, [data-ink]) {
         color: #eef0f3;
     }
 
@@ -172,6 +173,16 @@
     [aria-pressed='true'] {
         background: var(--brand);
         color: var(--on-brand);
+    }
+
+    &[data-number-pad='true'] {
+        div {
+            justify-content: start;
+        }
+
+        button {
+            flex: 0 0 calc(25% - 3px);
+        }
     }
 }
 

@@ -46,6 +46,7 @@
         font-size: 12px;
         line-height: 1.25;
         white-space: normal;
+        text-wrap: balance;
         -webkit-box-orient: vertical;
         -webkit-line-clamp: 2;
     }
