@@ -1,15 +1,17 @@
 import fc from 'fast-check';
 import { DEFAULTS, DOCUMENT_NAMES } from '../../src/storage/documents';
-import { decode, encode } from '../../src/storage/format';
-import FORMAT_1 from './format-1.json';
+import { decode, encode, readDocument } from '../../src/storage/format';
+import { openPhone } from '../engine/phones';
+import RELEASE_1_1 from './format-1-release-1.1.json';
+import RELEASE_1_0 from './format-1.json';
 
 const read = (name, fields) => decode(name, JSON.stringify(fields));
 
 describe.each(DOCUMENT_NAMES)('the %s document', name => {
-    const { version, ...fields } = FORMAT_1[name];
+    const { version, ...fields } = RELEASE_1_1[name];
 
-    test('of format 1 opens whole, and is written back the same', () => {
-        expect(read(name, FORMAT_1[name])).toEqual(fields);
+    test('of this release opens whole, and is written back the same', () => {
+        expect(read(name, RELEASE_1_1[name])).toEqual(fields);
         expect(JSON.parse(encode(fields))).toEqual({ version, ...fields });
     });
 
@@ -34,6 +36,43 @@ describe.each(DOCUMENT_NAMES)('the %s document', name => {
             }),
             { seed: 1 },
         );
+    });
+});
+
+describe('what release 1.0 stored', () => {
+    test.each(Object.entries(RELEASE_1_0))(
+        'opens whole, and loses nothing when written back: %s',
+        async (name, stored) => {
+            const { document, damaged } = await readDocument(name, {
+                get: async key => JSON.stringify(RELEASE_1_0[key]),
+            });
+            expect([JSON.parse(encode(document)), damaged]).toMatchObject([stored, false]);
+        },
+    );
+
+    test.each([
+        ['pattern', 8, 8],
+        ['both', 8, 40],
+        ['dim', 55, 55],
+    ])(
+        'in mode %s at opacity %d gives a pattern alone %d, whatever the mode becomes',
+        async (mode, opacity, soloOpacity) => {
+            const phone = await openPhone({ guard: { mode }, pattern: { opacity } });
+            await phone.act(() => phone.app.guard.setMode(mode === 'pattern' ? 'both' : 'pattern'));
+            await phone.restart();
+            expect(phone.engineState().settings.pattern).toMatchObject({ opacity, soloOpacity });
+        },
+    );
+
+    test('a start that it left unconfirmed is made all the same', async () => {
+        const phone = await openPhone({ guard: { guardEnabled: true, startUnconfirmed: true } });
+        expect(phone.state.notice.title).toBe('Screen Guard is on');
+    });
+
+    test('a guard that it switched off after a refusal can be turned on again', async () => {
+        const phone = await openPhone({ guard: { stopReason: 'service' } });
+        await phone.act(() => phone.app.send('restore'));
+        expect(phone.storedDocument('guard')).toMatchObject({ guardEnabled: true, stopReason: null });
     });
 });
 

@@ -1,3 +1,4 @@
+import { TEST_PIN } from '../../dev/phone';
 import { expect, test } from './fixtures';
 
 test('the banner leads to Android’s page, and leaves once the permission is granted', async ({ sim, ui }) => {
@@ -65,9 +66,51 @@ test('Home keeps the reason that the guard stopped until it is dealt with', asyn
 
 test('Home says when the guard is on but has nothing to draw', async ({ sim, ui }) => {
     await sim.start({ settings: { guard: { guardEnabled: true, mode: 'dim' }, dim: { intensity: 0 } } });
-    await expect(ui.text('Your screen is not guarded')).toBeVisible();
+    await expect(ui.text('The guard has nothing to draw')).toBeVisible();
     await ui.tap('Open Dim');
     await expect(ui.slider('Intensity')).toBeVisible();
+});
+
+test('Home names a stopped Tilt Shield, which returns with the permission and starts no guard', async ({ sim, ui }) => {
+    await sim.start({ settings: { tilt: { enabled: true } } });
+    await sim.phone(phone => phone.revoke('overlay'));
+    await expect(ui.text('Tilt Shield stopped')).toBeVisible();
+    await sim.phone(phone => phone.grant('overlay'));
+    await expect(ui.button('Tilt Shield, On')).toBeVisible();
+    await expect(ui.button('Turn on again')).toBeHidden();
+    await expect(ui.toggle('Screen Guard')).not.toBeChecked();
+});
+
+test('Home says that the guard is eased, and does not take a prompt for a dim of nothing', async ({ sim, ui }) => {
+    await sim.start({
+        pin: TEST_PIN,
+        autoAnswer: 'accept',
+        settings: { guard: { guardEnabled: true }, lock: { method: 'biometric' } },
+    });
+    await expect(ui.text('more lightly in here')).toBeVisible();
+    await sim.phone(phone => {
+        phone.configure({ autoAnswer: null });
+        phone.app.lock.recoverPin();
+    });
+    await expect(sim.prompt).toBeVisible();
+    await expect(ui.text('Your screen is guarded')).toBeVisible();
+    await expect(ui.text('The dim is set to')).toBeHidden();
+});
+
+test('the switch moves at once, and the words wait for a slow window', async ({ sim, ui }) => {
+    await sim.start({ faults: { overlay: { lagMs: 30_000 } } });
+    await ui.toggle('Screen Guard').click();
+    await expect(ui.toggle('Screen Guard')).toBeChecked();
+    await expect(ui.text('Your screen is not guarded')).toBeVisible();
+    await sim.phone(phone => phone.skip(30_000));
+    await expect(ui.text('Your screen is guarded')).toBeVisible();
+});
+
+test('Home names damaged settings until they are set again', async ({ sim, ui }) => {
+    await sim.start({ stored: { guard: '{"version":1,"gua', appRules: '{"ver' } });
+    await expect(ui.text('Screen Guard and your private apps')).toBeVisible();
+    await ui.tap('I have set them again');
+    await expect(ui.text('were damaged')).toBeHidden();
 });
 
 test('status rows open their tabs, and the last tab is remembered', async ({ sim, ui }) => {

@@ -2,7 +2,7 @@ import type { DocumentName, Mode } from '../storage/documents';
 import { listed, percent } from './common';
 
 const DOCUMENTS: Partial<Record<DocumentName, string>> = {
-    guard: 'the Screen Guard switch and mode',
+    guard: 'Screen Guard',
     dim: 'the dim',
     pattern: 'the pattern',
     cover: 'the cover’s shape',
