@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PictureRadio } from '../../components/PictureRadio';
 import { SceneView } from '../../components/SceneView';
 import { PATTERNS } from '../../constants/guard';
@@ -7,7 +7,7 @@ import { patternTile } from '../../engine/outputs/scene/patterns';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
 import { useLayout, useSize } from '../../hooks/useLayout';
 import { PATTERN_IDS, type PatternId } from '../../storage/documents';
-import { RADIUS, SAMPLE, SPACE, themed } from '../../theme';
+import { RADIUS, SAMPLE } from '../../theme';
 
 const SWATCH_HEIGHT = 60;
 /** Fine enough for several repeats to fit a swatch. */
@@ -24,14 +24,13 @@ const Swatch = memo(({ id }: SwatchProps) => {
     const pattern = { tile: patternTile(id, SWATCH_DENSITY), mark, offsetX: 0, offsetY: 0 };
     const fill = { ground: { ...mark, alpha: 0 }, pattern };
     return (
-        <View onLayout={onLayout} style={useStyles().swatch}>
+        <View onLayout={onLayout} style={styles.swatch}>
             <SceneView scene={{ fill, band: null, windowAlpha: 1 }} width={width} height={SWATCH_HEIGHT} />
         </View>
     );
 });
 
 export function PatternGrid() {
-    const styles = useStyles();
     const { settings } = useEngine();
     const { cramped } = useLayout();
     const chosen = useEngineState(state => state.settings.pattern.patternId);
@@ -51,9 +50,9 @@ export function PatternGrid() {
     );
 }
 
-const useStyles = themed(palette => ({
+const styles = StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
     tile: { flexGrow: 1, flexBasis: '28%' },
     wide: { flexBasis: '40%' },
     swatch: { height: SWATCH_HEIGHT, overflow: 'hidden', borderRadius: RADIUS.inner, backgroundColor: SAMPLE.swatch },
-}));
+});
