@@ -51,8 +51,7 @@ describe('a reset', () => {
         const resetting = phone.app.settings.reset();
         phone.send({ type: 'command', command });
         expect(await after(phone, 5000, resetting)).toBe('ok');
-        await phone.act(() => phone.app.send('on'));
-        expect(phone.state.scene).toMatchObject({ panic: null });
+        expect([phone.state.scene, phone.engineState().intent.pause]).toEqual([null, null]);
     });
 
     test('with no PIN is the way out of settings that cannot be read', async () => {
