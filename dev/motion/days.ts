@@ -9,11 +9,10 @@ type Range = [number, number];
 interface Posture {
     pitch: Range;
     roll: Range;
-    onTable?: true;
 }
 
 const inHand = (...pitch: Range): Posture => ({ pitch, roll: [-10, 10] });
-const TABLE: Posture = { pitch: [0, 3], roll: [-1, 1], onTable: true };
+const TABLE: Posture = { pitch: [0, 3], roll: [-1, 1] };
 const ON_ONES_SIDE: Posture = { pitch: [0, 25], roll: [70, 110] };
 
 /** Each unlock draws one posture. `wander` is how far the hand strays from it, in degrees. */
@@ -35,6 +34,10 @@ export interface Spell {
     samples: SensorSample[];
     touches: number[];
     rotationAt(t: number): Rotation;
+    /** The reader stays in one posture, after picking the phone up if it lay on the table. */
+    keepsPosture: boolean;
+    /** The phone is neither on the table, where raising it is a pick-up, nor on its side, where gravity shows no pitch. */
+    heldUpAt(t: number): boolean;
 }
 
 /** The hand goes to this pose from `at`, taking `ms`. `wheel` is its turn towards landscape. */
@@ -44,7 +47,7 @@ interface Move {
     pitch: number;
     roll: number;
     wheel: Rotation;
-    onTable?: true;
+    posture: Posture;
 }
 
 /** The Park-Miller generator, so that a seed always gives the same day. */
@@ -56,22 +59,24 @@ function randomFrom(seed: number) {
     };
 }
 
+const begunBy = <Event extends { at: number }>(events: Event[], t: number) => events.filter(({ at }) => at <= t);
+
 type Random = ReturnType<typeof randomFrom>;
 
 function planMoves(postures: Posture[], ms: number, random: Random) {
     const anyPosture = () => {
-        const { pitch, roll, onTable } = postures[Math.floor(random(0, postures.length))]!;
-        return { pitch: random(...pitch), roll: random(...roll), onTable };
+        const posture = postures[Math.floor(random(0, postures.length))]!;
+        return { pitch: random(...posture.pitch), roll: random(...posture.roll), posture };
     };
     const first: Move = { ...anyPosture(), wheel: 0, at: 0, ms: random(300, 1500) };
     // A phone in the hand is still on its way up when it unlocks.
-    const moves = [{ ...first, pitch: first.pitch - (first.onTable ? 0 : random(0, 50)) }, first];
+    const moves = [{ ...first, pitch: first.pitch - (first.posture === TABLE ? 0 : random(0, 50)) }, first];
     const rotations: { at: number; rotation: Rotation }[] = [];
     let at = random(3000, 30_000);
     while (at < ms) {
         const last = { ...moves.at(-1)!, at, ms: random(600, 2500) };
         const choice = random();
-        if (last.onTable || choice < 0.1) {
+        if (last.posture === TABLE || choice < 0.1) {
             moves.push({ ...last, ...anyPosture() });
         } else if (choice < 0.2 && Math.abs(last.roll) < 45) {
             const wheel = last.wheel === 0 ? 90 : 0;
@@ -95,11 +100,11 @@ function spellAt(place: Place, random: Random): Spell {
 
     const samples = Array.from({ length: Math.floor(ms / SAMPLE_MS) }, (_, index) => {
         const t = Math.round(index * SAMPLE_MS + random(0, 10));
-        const current = moves.findLastIndex(move => move.at <= t);
+        const current = begunBy(moves, t).length - 1;
         const [from, to] = [moves[current - 1]!, moves[current]!];
         const part = ease(t, to.at, to.ms);
         const now = (key: 'pitch' | 'roll' | 'wheel') => from[key] + (to[key] - from[key]) * part;
-        const held = (from.onTable ? 0 : 1 - part) + (to.onTable ? 0 : part);
+        const held = (from.posture === TABLE ? 0 : 1 - part) + (to.posture === TABLE ? 0 : part);
         const stray = held * wander * (0.75 * Math.sin(t / slow) + 0.25 * Math.sin(t / quick));
         const still = turn(gravity(now('pitch') + stray, now('roll') + stray / 2), now('wheel'));
         const noise = { x: random(-1, 1), y: random(-1, 1), z: random(-1, 1) };
@@ -107,7 +112,15 @@ function spellAt(place: Place, random: Random): Spell {
         return { ...add(walks ? withFootsteps(still, t, stepHz) : still, noise, noiseG), t };
     });
     const touches = Array.from({ length: Math.round(ms / 2000) }, () => random(1000, ms));
-    return { samples, touches, rotationAt: t => rotations.findLast(({ at }) => at <= t)?.rotation ?? 0 };
+    return {
+        samples,
+        touches,
+        rotationAt: t => begunBy(rotations, t).at(-1)?.rotation ?? 0,
+        keepsPosture: moves.every(({ posture }, index) =>
+            [posture, TABLE, undefined].includes(moves[index - 1]?.posture),
+        ),
+        heldUpAt: t => ![TABLE, ON_ONES_SIDE].includes(begunBy(moves, t).at(-1)!.posture),
+    };
 }
 
 /** Nobody in it tilts the phone on purpose, or reacts to a cover. */

@@ -3,7 +3,7 @@ import { parseRecording } from '../motion/recording';
 import { READING_PITCH } from '../phone';
 import { phone, usePhone, usePhoneFields } from '../simulator';
 import { Action, Group } from '../ui/controls';
-import { CircleStop, RotateCcw, Smartphone, Upload } from '../ui/icons';
+import { CircleStop, Upload } from '../ui/icons';
 import { PhoneSwitch } from './settings';
 
 /** Peak acceleration in g. */
@@ -22,8 +22,8 @@ function Angle({ label, value, onChange }: AngleProps) {
             <input
                 type="range"
                 aria-label={label}
-                min={-90}
-                max={90}
+                min={-180}
+                max={180}
                 value={value}
                 onChange={event => onChange(event.target.valueAsNumber)}
             />
@@ -41,9 +41,8 @@ function Recording() {
             return;
         }
         try {
-            const samples = parseRecording(await file.text());
-            setProblem(samples.length > 0 ? '' : `${file.name}: there are no samples in it`);
-            phone.play(samples);
+            phone.play(parseRecording(await file.text()));
+            setProblem('');
         } catch (error) {
             setProblem(`${file.name}: ${(error as Error).message}`);
         }
@@ -76,8 +75,10 @@ export function MotionControls() {
                 <Angle label="Pitch" value={pitch} onChange={degrees => phone.hold(degrees, roll)} />
                 <Angle label="Roll" value={roll} onChange={degrees => phone.hold(pitch, degrees)} />
                 <div className="actions">
-                    <Action icon={Smartphone} label="Lay flat" onPress={() => phone.hold(0)} />
-                    <Action icon={RotateCcw} label="Reading angle" onPress={() => phone.hold(READING_PITCH)} />
+                    <Action label="Lay flat" onPress={() => phone.hold(0)} />
+                    <Action label="Reading angle" onPress={() => phone.hold(READING_PITCH)} />
+                    <Action label="Past upright" onPress={() => phone.hold(135)} />
+                    <Action label="Face down" onPress={() => phone.hold(180)} />
                 </div>
             </Group>
             <Group title="Shake for a second">

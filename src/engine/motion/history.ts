@@ -2,7 +2,7 @@ import type { SensorSample } from './sample';
 import { add, type Vector } from './vector';
 
 /** A longer silence is a gap. At 10 Hz it forgives one lost sample, however late the next one is. */
-const MAX_GAP_MS = 280;
+export const MAX_GAP_MS = 280;
 
 /**
  * Adds a sample to `history`, which keeps the last `spanMs`, oldest first.
