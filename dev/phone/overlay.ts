@@ -1,5 +1,5 @@
 import type { Command, HandleMove, PhoneEvent, Touch } from '../../src/engine/events';
-import type { Controls, Host, Scene } from '../../src/engine/outputs/scene/types';
+import type { Host, Scene } from '../../src/engine/outputs/scene/types';
 import type { OverlayController } from '../../src/engine/ports';
 import type { Device } from './device';
 import type { AppProcess } from './process';
@@ -7,19 +7,10 @@ import { visibleScene } from './rules';
 
 export const WATCHDOG_MS = 5000;
 
-const NO_CONTROLS: Controls = { handle: null, edgeTab: null, wayOut: null, panel: null };
-
 const holdsTouches = (scene: Scene | null) => Boolean(scene?.panic || scene?.band?.takesTouches);
 
-function leftAfterRefusal(shown: Scene | null, refused: Host): Scene | null {
-    if (!shown || shown.host === refused) {
-        return null;
-    }
-    if (shown.host === 'overlay') {
-        return shown;
-    }
-    return holdsTouches(shown) ? null : { ...shown, ...NO_CONTROLS };
-}
+const leftAfterRefusal = (shown: Scene | null, refused: Host) =>
+    refused === 'accessibility' && shown?.host === 'overlay' ? shown : null;
 
 function calmWatchdog(process: AppProcess) {
     process.stopWatchdog?.();

@@ -8,13 +8,16 @@ import { forwardTouches } from './overlay/touches';
 
 /** They only take the touches. The Scene beneath has painted them. */
 function SurroundWindows({ top, height }: Band) {
-    const touches = forwardTouches(phone.touchSurround);
-    return (
-        <>
-            <div className="surround" data-testid="surround" style={{ top: 0, height: top }} {...touches} />
-            <div className="surround" data-testid="surround" style={{ top: top + height, bottom: 0 }} {...touches} />
-        </>
-    );
+    const sides = { above: { top: 0, height: top }, below: { top: top + height, bottom: 0 } };
+    return Object.entries(sides).map(([side, place]) => (
+        <div
+            key={side}
+            className="surround"
+            data-testid="surround"
+            style={place}
+            {...forwardTouches(phone.touchSurround)}
+        />
+    ));
 }
 
 interface OverlayWindowProps {

@@ -4,7 +4,7 @@ import type { Scene } from './types';
 export interface OverlayController {
     /**
      * Resolves once the Scene is drawn, or waits beneath a dark or locked screen. Only then do the other host's windows
-     * go. A rejection clears the Scene's host and leaves the other's, except those of Full cover that take touches.
+     * go. A rejection leaves no window, except that ordinary ones outlast a refused Scene for Full cover.
      */
     show(scene: Scene): Promise<void>;
     hide(): Promise<void>;
