@@ -70,8 +70,9 @@ test('the veil lifts from the error page, and a relock replaces it with the lock
 
 test('an error in the lock screen shows nothing of the app, and trying again leads back to the lock', async () => {
     const { phone, press, after } = await openApp({ settings: GUARDED, pinDigest: digestPin(TEST_PIN) });
-    jest.spyOn(phone.app.lock, 'dropPending').mockImplementationOnce(fail);
+    const cancel = jest.spyOn(phone.app.lock, 'dropPending');
     await after(() => phone.app.send('off'));
+    cancel.mockImplementationOnce(fail);
     await press('button', 'Cancel');
     expect(errorPage()).toBeOnTheScreen();
     expect(home()).toBeNull();

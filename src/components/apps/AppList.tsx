@@ -109,7 +109,6 @@ export function AppList({ installed, caption, AppRow, children }: AppListProps) 
 }
 
 const useStyles = themed(palette => ({
-    fill: { flex: 1 },
     header: { gap: SPACE.md, paddingBottom: SPACE.md },
     lead: { gap: SPACE.md },
     loading: { alignItems: 'center', gap: SPACE.sm, padding: SPACE.xl },
