@@ -89,7 +89,7 @@ test('each mistake gets its message, and what was typed stays', async ({ sim, ui
     await ui.tap('Add a range');
     for (const [end, message] of Object.entries({
         '18:00': 'already have',
-        '8:00': 'has no length',
+        '08:00': 'has no length',
         '8:75': 'not a time',
     })) {
         await field(sim, 'End').fill(end);

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, StyleSheet } from 'react-native';
+import { NEW_RANGE } from '../../src/constants/schedule';
 import { SECOND_TAP_MS } from '../../src/context/secondTap';
 import { openApp } from './openApp';
 
@@ -50,4 +51,15 @@ test('the range editor makes room for the keyboard, and hardware Back asks befor
     await press('button', 'Save');
     expect(settings().schedule.ranges).toMatchObject([{ start: 510, end: 1080 }]);
     expect(screen.getByRole('heading', { name: 'Schedule' })).toBeOnTheScreen();
+});
+
+test('a refusal stays when the field loses the focus, which on Android is after the tap on Save', async () => {
+    const { press, after } = await openApp({ settings: { schedule: { ranges: [NEW_RANGE] } } });
+    await press('button', /^Schedule/);
+    await press('button', 'Add a range');
+    await after(() => fireEvent.changeText(screen.getByLabelText('Start'), '8'));
+    await press('button', 'Save');
+    await after(() => fireEvent(screen.getByLabelText('Start'), 'blur'));
+    expect(screen.getByLabelText('Start')).toHaveDisplayValue('08:00');
+    expect(screen.getByText(/already have a range/)).toBeOnTheScreen();
 });

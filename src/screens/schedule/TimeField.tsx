@@ -15,7 +15,7 @@ interface TimeFieldProps {
     value: TypedTime;
     error: string | null;
     onChange: (value: TypedTime) => void;
-    onLeave: () => void;
+    onLeave: (value: TypedTime) => void;
     /** Makes the keyboard's Enter lead on, where it would otherwise close the keyboard. */
     onNext?: () => void;
     ref?: Ref<TextInput>;
@@ -30,10 +30,7 @@ export function TimeField({ label, value, error, onChange, onLeave, onNext, ref 
 
     function leave() {
         setFocused(false);
-        if (minutes !== null) {
-            onChange(typedTime(minutes, uses24Hour));
-        }
-        onLeave();
+        onLeave(minutes === null ? value : typedTime(minutes, uses24Hour));
     }
 
     /** "17" would overrule the choice, so it becomes "5:00" first. */

@@ -4,6 +4,7 @@ import { CalendarClock } from '../../components/icons';
 import { Row } from '../../components/Row';
 import { SCHEDULE } from '../../constants/schedule';
 import { STATE_NAMES } from '../../constants/shell';
+import { resolve } from '../../engine/protection/resolve';
 import type { State } from '../../engine/state';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
 import { WeekChart } from './WeekChart';
@@ -15,7 +16,8 @@ function statusOf(state: State) {
     if (lacksPermission(state)) {
         return { title: STATE_NAMES.needsPermission };
     }
-    const status = { title: whatComesNext(state), badge: state.schedule.active ? ON : undefined };
+    const covering = state.schedule.active && resolve(state).shown.reason === 'guard';
+    const status = { title: whatComesNext(state), badge: covering ? ON : undefined };
     if (state.settings.guard.guardEnabled) {
         return { ...status, detail: SCHEDULE.byHand };
     }

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { NEW_RANGE, RANGE_EDITOR } from '../../constants/schedule';
 import type { RangeRefusal } from '../../engine/inputs/schedule';
 import { draftOf, type RangeDraft, readDraft } from '../../engine/time/rangeDraft';
+import type { TypedTime } from '../../engine/time/typedTime';
 import { useEngine } from '../../hooks/useEngine';
 import { useInsteadOfBack } from '../../hooks/useInsteadOfBack';
 import type { ScreenProps } from '../../navigation/routes';
@@ -50,12 +51,15 @@ export function useRangeEditor({ route, navigation }: ScreenProps<'Range'>) {
         label: RANGE_EDITOR[field],
         value: draft[field],
         error: errorOf(field),
-        onLeave: () => setTypingIn(null),
-        onChange(value: RangeDraft['start']) {
+        onChange(value: TypedTime) {
             setTypingIn(value.half === draft[field].half ? field : null);
+            change({ [field]: value });
+        },
+        onLeave(value: TypedTime) {
+            setTypingIn(null);
             // A field also loses the focus as the editor closes.
             if (navigation.isFocused()) {
-                change({ [field]: value });
+                navigation.setParams({ [field]: value });
             }
         },
     });

@@ -41,6 +41,6 @@ export const SCHEDULE_SCHEMAS = {
             [],
         ),
         /** When Off was last pressed inside a range, as the phone's clock read: epoch milliseconds plus the offset. */
-        offAt: orNull(v.number()),
+        offAt: orNull(v.pipe(v.number(), v.minValue(0))),
     }),
 };
