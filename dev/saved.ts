@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { StoreApi } from 'zustand';
-import { FACTORY_DATA, type PhoneData, type PhoneState } from './phone/state';
+import { FACTORY_DATA } from './phone/newPhone';
+import type { PhoneData, PhoneState } from './phone/state';
 
 export const PHONE_KEY = 'sidelong-simulator/phone';
 export const NOTES_KEY = 'sidelong-simulator/notes';

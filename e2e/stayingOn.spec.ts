@@ -43,14 +43,14 @@ test('a restart refused in Settings says so, and recovers once Settings is left'
     await expect(notices(sim)).not.toContainText(REFUSED);
 });
 
+/** From the open shade, the way to each button. */
 const TRY_AGAIN = {
-    Home: (sim: Simulator) => sim.press('Back').then(() => appButton(sim, 'Try again').click()),
-    'the tile': (sim: Simulator) => sim.tile.click(),
-    'the notification': (sim: Simulator) =>
-        notices(sim).getByRole('button', { name: 'Try again', exact: true }).click(),
+    Home: (sim: Simulator) => sim.press('Back').then(() => appButton(sim, 'Try again')),
+    'the tile': (sim: Simulator) => sim.tile,
+    'the notification': (sim: Simulator) => notices(sim).getByRole('button', { name: 'Try again', exact: true }),
 };
 
-for (const [place, tryAgain] of Object.entries(TRY_AGAIN)) {
+for (const [place, reach] of Object.entries(TRY_AGAIN)) {
     test(`a refusal shows everywhere, and Try again on ${place} clears it`, async ({ sim, page }) => {
         await page.clock.install();
         await sim.start({ ...GUARDED, faults: { service: { fail: true } } });
@@ -59,12 +59,13 @@ for (const [place, tryAgain] of Object.entries(TRY_AGAIN)) {
         await sim.openShade();
         await expect(sim.tile).toHaveText('Screen Guard May stop · Try again');
         await expect(notices(sim)).toContainText(REFUSED);
+        const button = await reach(sim);
 
-        // With time stopped and the shade already open, no automatic retry can do the button's work.
+        // With time stopped and the button already in view, no automatic retry can do the button's work.
         await stopTime(sim);
         await sim.choose('Faults', 'Foreground service', 'Works');
         await expect(sim.reading('Service')).toHaveText('Stopped');
-        await tryAgain(sim);
+        await button.click();
         await expect(sim.reading('Service')).toHaveText('Running');
         await expect(appText(sim, REFUSED)).toBeHidden();
         await sim.openShade();

@@ -1,7 +1,7 @@
 import { PACKAGES } from './apps';
 import type { Device } from './device';
+import { FRESH_BOOT } from './newPhone';
 import { revoke } from './permissions';
-import { FRESH_BOOT } from './state';
 
 const NOTHING_LEFT = { sticky: false, replacements: [], warning: null };
 

@@ -3,9 +3,10 @@ import type { FrontWindow, PhoneEvent } from '../../src/engine/events';
 import type { Cancel } from '../../src/engine/ports';
 import type { Vector } from '../motion/gestures';
 import { PACKAGES } from './apps';
+import { NO_PROCESS } from './newPhone';
 import { AppProcess } from './process';
 import { appsOnScreen, appState, heldBack, successorOf } from './rules';
-import { NO_PROCESS, type Answer, type Fault, type Part, type PhoneState, type Prompt } from './state';
+import type { Answer, Fault, Part, PhoneState, Prompt } from './state';
 import type { Timeline } from './timeline';
 
 /** How long Android takes to bring back the listener, Full cover and a sticky service after their process dies. */
