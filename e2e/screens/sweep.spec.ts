@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
+import { FAULT_TOURS } from './faultTours';
 import { expect, test } from './fixtures';
 import { layoutFaults } from './inspect';
 import { TOURS } from './tours';
@@ -30,7 +31,7 @@ test('half of a split screen keeps to one column', async ({ sim, ui }) => {
 });
 
 for (const [display, { axe, phone }] of Object.entries(DISPLAYS)) {
-    for (const [name, tour] of Object.entries(TOURS)) {
+    for (const [name, tour] of Object.entries({ ...TOURS, ...FAULT_TOURS })) {
         test(`${name} is accessible and unclipped at ${display}`, async ({ sim, ui }) => {
             test.slow();
             await sim.start({ ...tour.setup, ...phone });

@@ -2,13 +2,13 @@ import { PACKAGES, TEST_PIN, WRONG_PIN } from '../../dev/phone';
 import type { Setup, Simulator } from '../fixtures';
 import type { Controls } from './controls';
 
-interface Tour {
+export interface Tour {
     setup: Setup;
     /** `stop` waits for some words that only that state shows, then has the screen inspected. */
     walk(sim: Simulator, ui: Controls, stop: (words: string) => Promise<void>): Promise<void>;
 }
 
-/** Between them, these reach every screen and every state of one. */
+/** With `FAULT_TOURS`, these reach every screen and every state of one. */
 export const TOURS: Record<string, Tour> = {
     'a new install': {
         setup: { fresh: true, hasFingerprint: false },
@@ -24,7 +24,8 @@ export const TOURS: Record<string, Tour> = {
             await ui.tap('Skip');
             await ui.tap('Skip');
             await sim.phone(phone => phone.grant('post'));
-            await stop('Finish');
+            await ui.tap('Next');
+            await stop('Pick your cover');
             await ui.tap('Finish');
             await stop('Your screen is not guarded');
             await ui.tab('Triggers').click();
@@ -69,6 +70,9 @@ export const TOURS: Record<string, Tour> = {
             await stop('lie evenly');
             await ui.radio('Reading window').click();
             await stop('Drag to resize');
+            await ui.radio('Black').click();
+            await ui.toggle('Edge tab').click();
+            await stop('Around the window');
             await ui.toggle('Full cover').click();
             await stop('What it learns');
             await ui.tap('No thanks');
@@ -79,11 +83,17 @@ export const TOURS: Record<string, Tour> = {
             await stop('Covered whenever it is in front');
             await ui.radio('Always guard').click();
             await stop('Your private apps are not guarded');
+            await ui.tap('Cover for Bank, Usual cover');
+            await ui.radio('Its own cover').click();
+            await stop('the quick controls adjust this cover');
+            await ui.tap('Back');
             await ui.tap('Clear all rules');
             await stop('Clear all rules?');
             await ui.tap('Cancel');
             await sim.press('Back');
             await sim.press('Back');
+            await ui.tab('Patterns').click();
+            await stop('The reading window has no pattern');
             await ui.tab('Notifications').click();
             await stop('Allowed apps show as usual');
             await ui.toggle('Hide notifications').click();
@@ -95,13 +105,35 @@ export const TOURS: Record<string, Tour> = {
             await stop('No app has that name');
         },
     },
+    schedule: {
+        setup: { uses24Hour: false },
+        async walk(sim, ui, stop) {
+            const field = (name: string) => sim.app.getByRole('textbox', { name });
+            await ui.tap(/^Schedule/);
+            await stop('Never forget the guard');
+            await ui.tap(/^Commute/);
+            await ui.tap('Add a range');
+            await field('End').fill('99');
+            await ui.tap('Save');
+            await stop('That is not a time');
+            await ui.tap('Back');
+            await stop('Discard your changes?');
+            await ui.tap('Keep editing');
+            await field('End').fill('6am');
+            await ui.tap('Save');
+            await stop('Add a range');
+            await ui.tap(/^Edit 8:00/);
+            await ui.tap('Delete range');
+            await stop('Delete this range?');
+        },
+    },
     settings: {
         setup: { settings: { app: { lastTab: 'Settings' } }, android: 11 },
         async walk(sim, ui, stop) {
             await stop('No lock');
             for (const [row, words] of [
                 [/^App PIN/, 'Choose a PIN'],
-                [/^Shortcut tool/, 'The dim alone'],
+                [/^Shortcut tool/, 'Adds the dim'],
                 [/^Appearance/, 'Follows your phone'],
                 [/^Reset/, 'cannot be undone'],
             ] as const) {
@@ -140,31 +172,6 @@ export const TOURS: Record<string, Tour> = {
             await sim.phone(phone => phone.destroyKeys());
             await ui.tap('Use biometrics');
             await stop('Clear Sidelong’s storage');
-        },
-    },
-    faults: {
-        setup: {
-            granted: ['overlay', 'listener'],
-            hasAccelerometer: false,
-            listenerStuck: true,
-            faults: { apps: { fail: true }, storageWrite: { fail: true } },
-            settings: {
-                guard: { stopReason: 'service' },
-                appRules: { rules: { [PACKAGES.bank]: 'always' } },
-                notifications: { filterEnabled: true },
-            },
-        },
-        async walk(sim, ui, stop) {
-            await stop('would not let Sidelong keep running');
-            await ui.tab('Triggers').click();
-            await stop('could not be saved');
-            await ui.tab('Notifications').click();
-            await stop('Not connected yet');
-            await ui.text('Apps could not be listed').scrollIntoViewIfNeeded();
-            await stop('Apps could not be listed');
-            await sim.phone(phone => phone.setFault('apps', { fail: false, lagMs: 60_000 }));
-            await ui.button('Try again').first().click();
-            await stop('Finding your apps');
         },
     },
 };
