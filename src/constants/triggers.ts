@@ -1,13 +1,26 @@
+import type { Attempt } from '../engine/motion/attempt';
 import type { Release } from '../storage/documents';
 import { counted, degrees } from './common';
 
 export const TRIGGERS = {
     title: 'Triggers',
     subtitle: 'Protection that follows your hand',
-    blocks: {
+    statuses: {
         noSensor: 'Off: no motion sensor is working',
         needsPermission: 'Off: needs permission to draw over other apps',
+        snoozed: 'Snoozed for now',
+        stopped: 'On, but not working for now',
     },
+    fullCover: {
+        title: 'Full cover is off',
+        detail: 'Without it, Android’s Settings and some other apps hide the covers of both triggers',
+    },
+};
+
+export const SNOOZE = {
+    detail: 'For an hour, then they come back',
+    nothingOn: 'For when a trigger is on',
+    left: (seconds: number) => `Snoozed: ${counted(Math.max(1, Math.ceil(seconds / 60)), 'minute')} left`,
 };
 
 export const TILT = {
@@ -19,12 +32,14 @@ export const TILT = {
     covered: 'Covered: tip it back',
     releasesAt: (angle: number) => `Lifts within ${degrees(angle)}`,
     coversAt: (angle: number) => `Covers from ${degrees(angle)}`,
-    rebaseline: 'Use this angle for reading',
     angle: 'Angle',
     hold: 'Hold time',
     action: 'When tilted',
     actions: { guard: 'Guard on', dimMax: 'Dim to max', pattern: 'Pattern' },
     sideways: { title: 'Sideways tilt too', detail: 'Also when the screen rolls towards a neighbour' },
+    keepAngle: 'Keep one angle',
+    angleKept: 'Your reading angle changes only when you set it',
+    angleFollows: 'Off: the angle is taken at each unlock, and follows your hand',
 };
 
 export const SHAKE = {
@@ -37,18 +52,25 @@ export const SHAKE = {
     sensitivities: { low: 'Low', medium: 'Medium', high: 'High' },
     release: 'Panic release',
     releases: { doubleTap: 'Double tap', longPress: 'Long press' },
+    tryFirst: 'You try a new way out once before it takes effect.',
+    releaseKept: (name: string) => `Not changed: choose ${name} again, and do it while the screen is dark.`,
     wayOut: {
         doubleTap: 'A panic takes every touch until you double-tap the screen.',
         longPress: 'A panic takes every touch until you press and hold for 2 seconds.',
     },
     test: 'Test',
-    testHint: 'Test shows your panic for 3 seconds.',
+    testHint: 'Try a shake measures it and covers nothing. Test shows your panic for 3 seconds.',
     meter: {
         label: 'Shake meter',
         start: 'Try a shake',
         stop: 'Stop',
-        prompt: 'Shake back and forth, past the mark three times',
-        counted: (shakes: number) => `${counted(shakes, 'shake')} counted`,
+        prompt: 'Shake back and forth, past the mark three times. Here it is only measured, and starts no panic.',
+        attempt: (number: number) => `Try ${number}`,
+        results: {
+            counted: 'That is a shake',
+            tooGentle: 'Too gentle',
+            irregular: 'Hard enough: keep it going, back and forth',
+        } satisfies Record<Attempt['result'], string>,
         force: (g: number) => `${g.toFixed(1)}\u00a0g`,
     },
 };

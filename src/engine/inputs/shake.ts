@@ -1,6 +1,8 @@
 import type { Context } from '../context';
+import { type Attempt, createAttemptTracker } from '../motion/attempt';
 import type { SensorSample } from '../motion/sample';
-import { createShakeDetector, type ShakeReading } from '../motion/shake';
+import { createShakeDetector, type Sensitivity, SHAKE_THRESHOLD_G, type ShakeReading } from '../motion/shake';
+import type { State } from '../state';
 import { createLiveReadings } from './liveReadings';
 
 export interface ShakeFacts {
@@ -13,6 +15,8 @@ export const NO_SHAKE: ShakeFacts = { watched: false };
 export interface ShakeMeter extends ShakeReading {
     /** True for the one reading that completes a shake. */
     shaken: boolean;
+    /** Set for the one reading that ends an attempt. */
+    attempt: Attempt | null;
 }
 
 interface ShakeListener {
@@ -20,28 +24,46 @@ interface ShakeListener {
     onShake(): void;
 }
 
+/** The user is looking at the meter, which says that a shake covers nothing. Anywhere else it is a real one. */
+const isTrying = ({ shake, phone, lock }: State) => shake.watched && phone.focused && !lock.locked;
+
 /** Feeds the accelerometer to the shake detector. */
-export function createShake({ get, writerOf }: Context, listener: ShakeListener) {
+export function createShake({ get, writerOf, watch }: Context, listener: ShakeListener) {
     const write = writerOf('shake');
     const detector = createShakeDetector();
     const meter = createLiveReadings<ShakeMeter>(watched => write({ watched }));
+    let trackAttempt = createAttemptTracker();
+
+    function forget() {
+        detector.reset();
+        trackAttempt = createAttemptTracker();
+    }
+
+    function measure(sample: SensorSample, sensitivity: Sensitivity) {
+        const shaken = detector.push(sample, sensitivity);
+        const attempt = trackAttempt(sample, SHAKE_THRESHOLD_G[sensitivity], shaken);
+        const { force, peaks } = detector.reading();
+        meter.send({ force: Math.round(force * 10) / 10, peaks, shaken, attempt });
+        // The cooldown of one attempt must not fail the next.
+        if (attempt) {
+            detector.reset();
+        }
+    }
+
+    watch(isTrying, forget);
 
     return {
         actions: { watch: meter.watch },
-        onStop: detector.reset,
+        onStop: forget,
         onSample(sample: SensorSample) {
-            const { settings, shake } = get();
-            if (!settings.panic.enabled && !shake.watched) {
-                return;
+            const state = get();
+            const { enabled, sensitivity } = state.settings.panic;
+            if (isTrying(state)) {
+                return measure(sample, sensitivity);
             }
             // Left unfed, so that an ignored shake cannot start a cooldown of its own.
-            const shaken = !listener.ignoresShakes() && detector.push(sample, settings.panic.sensitivity);
-            if (shaken) {
+            if (enabled && !listener.ignoresShakes() && detector.push(sample, sensitivity)) {
                 listener.onShake();
-            }
-            if (shake.watched) {
-                const { force, peaks } = detector.reading();
-                meter.send({ force: Math.round(force * 10) / 10, peaks, shaken });
             }
         },
     };

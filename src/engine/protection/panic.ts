@@ -89,8 +89,9 @@ export function createPanic({ get, writerOf, watch, storage, deadlines, ports }:
         ({ phone }) => phone.canOverlay,
         granted => granted || end(),
     );
+    // A second call can ring, and be answered, before the first has ended.
     watch(
-        ({ phone, panic }) => !phone.inCall && panic.current?.duringCall && panic.current,
+        ({ phone, panic }) => (!phone.inCall || phone.ringing) && panic.current?.duringCall && panic.current,
         panic => panic && write({ current: { ...panic, duringCall: false } }),
     );
 

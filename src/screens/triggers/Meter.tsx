@@ -1,10 +1,13 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { Hint } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { SHAKE } from '../../constants/triggers';
+import type { Attempt } from '../../engine/motion/attempt';
 import { SHAKE_THRESHOLD_G } from '../../engine/motion/shake';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
 import { RADIUS, SPACE, themed } from '../../theme';
+import { Attempts } from './Attempts';
 
 const FULL_SCALE_G = 4;
 const PEAKS = [1, 2, 3];
@@ -17,16 +20,17 @@ export function Meter() {
     const engine = useEngine();
     const threshold = useEngineState(state => SHAKE_THRESHOLD_G[state.settings.panic.sensitivity]);
     const [{ force, peaks }, setReading] = useState({ force: 0, peaks: 0 });
-    // A shaking screen cannot be read, so the result has to stay.
-    const [shakes, setShakes] = useState(0);
+    const [attempts, setAttempts] = useState<Attempt[]>([]);
 
     useEffect(
         () =>
-            engine.panic.watch(reading => {
+            engine.panic.watch(({ shaken, attempt, ...reading }) => {
                 setReading(reading);
-                if (reading.shaken) {
+                if (shaken) {
                     engine.haptic();
-                    setShakes(count => count + 1);
+                }
+                if (attempt) {
+                    setAttempts(earlier => [...earlier, attempt]);
                 }
             }),
         [engine],
@@ -46,9 +50,8 @@ export function Meter() {
                 <View style={[styles.level, force > threshold && styles.reached, { width: share(force) }]} />
                 <View style={[styles.threshold, { left: share(threshold) }]} />
             </View>
-            <Text accessibilityLiveRegion="polite" variant="detail" ink={shakes > 0 ? 'good' : 'quiet'}>
-                {shakes > 0 ? SHAKE.meter.counted(shakes) : SHAKE.meter.prompt}
-            </Text>
+            <Hint>{SHAKE.meter.prompt}</Hint>
+            <Attempts attempts={attempts} />
         </View>
     );
 }

@@ -6,10 +6,11 @@ import { Block, Card, Hint } from '../../components/Card';
 import { Play, Vibrate, X } from '../../components/icons';
 import { SwitchRow } from '../../components/Row';
 import { Segmented } from '../../components/Segmented';
+import { Text } from '../../components/Text';
 import { SHAKE } from '../../constants/triggers';
 import { mayPanic } from '../../engine/protection/triggers';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
-import { PANIC_ACTIONS, RELEASES, SENSITIVITIES } from '../../storage/documents';
+import { PANIC_ACTIONS, type Release, RELEASES, SENSITIVITIES } from '../../storage/documents';
 import { SPACE } from '../../theme';
 import { Meter } from './Meter';
 import { useTriggerSwitch } from './useTriggerSwitch';
@@ -22,7 +23,9 @@ function Trials({ sensing }: ShakeCardProps) {
     const { panic } = useEngine();
     const canTest = useEngineState(mayPanic);
     const [metering, setMetering] = useState(false);
-    useFocusEffect(useCallback(() => () => setMetering(false), []));
+    const visible = useEngineState(state => state.phone.app === 'visible');
+    // A meter that was left open and forgotten would swallow a real shake.
+    useFocusEffect(useCallback(() => (visible ? () => setMetering(false) : undefined), [visible]));
     return (
         <Block>
             <View style={styles.buttons}>
@@ -44,6 +47,32 @@ function Trials({ sensing }: ShakeCardProps) {
                 />
             </View>
             {metering && sensing ? <Meter /> : <Hint>{SHAKE.testHint}</Hint>}
+        </Block>
+    );
+}
+
+function ReleaseChoice() {
+    const { panic } = useEngine();
+    const release = useEngineState(state => state.settings.panic.release);
+    const canRehearse = useEngineState(mayPanic);
+    const [missed, setMissed] = useState<Release | null>(null);
+    return (
+        <Block>
+            <Segmented
+                titled
+                label={SHAKE.release}
+                options={RELEASES}
+                names={SHAKE.releases}
+                value={release}
+                isDisabled={gesture => gesture !== release && !canRehearse}
+                onChange={async gesture => setMissed((await panic.setRelease(gesture)) ? null : gesture)}
+            />
+            {missed && (
+                <Text role="alert" aria-live="polite" variant="detail" ink="caution">
+                    {SHAKE.releaseKept(SHAKE.releases[missed])}
+                </Text>
+            )}
+            <Hint>{`${SHAKE.wayOut[release]} ${SHAKE.tryFirst}`}</Hint>
         </Block>
     );
 }
@@ -84,17 +113,7 @@ export function ShakeCard({ sensing }: ShakeCardProps) {
                 />
             </Block>
             <Trials sensing={sensing} />
-            <Block>
-                <Segmented
-                    titled
-                    label={SHAKE.release}
-                    options={RELEASES}
-                    names={SHAKE.releases}
-                    value={chosen.release}
-                    onChange={panic.setRelease}
-                />
-                <Hint>{SHAKE.wayOut[chosen.release]}</Hint>
-            </Block>
+            <ReleaseChoice />
         </Card>
     );
 }

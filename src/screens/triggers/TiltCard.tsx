@@ -1,11 +1,12 @@
 import { Button } from '../../components/Button';
 import { Block, Card } from '../../components/Card';
-import { Crosshair, Rotate3d } from '../../components/icons';
+import { Eye, Rotate3d } from '../../components/icons';
 import { SwitchRow } from '../../components/Row';
 import { Segmented } from '../../components/Segmented';
 import { SettingSlider } from '../../components/SettingSlider';
 import { degrees, milliseconds } from '../../constants/common';
 import { TILT } from '../../constants/triggers';
+import { COMMANDS } from '../../engine/protection/commands';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
 import { TILT_ACTIONS } from '../../storage/documents';
 import { Gauge } from './Gauge';
@@ -20,13 +21,19 @@ export function TiltCard({ sensing }: TiltCardProps) {
     const toggle = useTriggerSwitch('tilt');
     const chosenAction = useEngineState(state => state.settings.tilt.action);
     const sidewaysToo = useEngineState(state => state.settings.tilt.sideways);
+    const angleKept = useEngineState(state => state.settings.tilt.keepAngle);
     return (
         <Card>
             <SwitchRow icon={Rotate3d} title={TILT.title} detail={TILT.detail} {...toggle} onChange={tilt.setEnabled} />
             {sensing && (
                 <Block>
                     <Gauge />
-                    <Button kind="soft" icon={Crosshair} label={TILT.rebaseline} onPress={() => send('rebaseline')} />
+                    <Button
+                        kind="soft"
+                        icon={Eye}
+                        label={COMMANDS.rebaseline.label}
+                        onPress={() => send('rebaseline')}
+                    />
                 </Block>
             )}
             <Block>
@@ -42,6 +49,12 @@ export function TiltCard({ sensing }: TiltCardProps) {
                 />
             </Block>
             <SwitchRow {...TILT.sideways} on={sidewaysToo} onChange={sideways => settings.save('tilt', { sideways })} />
+            <SwitchRow
+                title={TILT.keepAngle}
+                detail={angleKept ? TILT.angleKept : TILT.angleFollows}
+                on={angleKept}
+                onChange={keepAngle => settings.save('tilt', { keepAngle })}
+            />
         </Card>
     );
 }

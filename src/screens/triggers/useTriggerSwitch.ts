@@ -1,11 +1,12 @@
 import { TRIGGERS } from '../../constants/triggers';
-import { triggerStatus } from '../../engine/protection/triggers';
+import { isSwitchedOn, triggerStatus } from '../../engine/protection/triggers';
 import { useEngineState } from '../../hooks/useEngine';
 
-/** Props for a trigger's switch, which says why when it cannot be on. */
+/** Props for a trigger's switch, which says why when it cannot be on, or is on and does nothing. */
 export function useTriggerSwitch(trigger: 'tilt' | 'panic') {
     const status = useEngineState(state => triggerStatus(state, trigger));
-    return status !== 'noSensor' && status !== 'needsPermission'
-        ? { on: status !== 'off' }
-        : { on: false, disabled: true, detail: TRIGGERS.blocks[status], detailInk: 'caution' as const };
+    const on = isSwitchedOn(status);
+    return status === 'on' || status === 'off'
+        ? { on }
+        : { on, disabled: !on, detail: TRIGGERS.statuses[status], detailInk: 'caution' as const };
 }
