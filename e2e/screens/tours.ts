@@ -67,7 +67,7 @@ export const TOURS: Record<string, Tour> = {
         setup: { granted: ['overlay', 'post', 'listener'] },
         async walk(sim, ui, stop) {
             await ui.tap(/^Cover/);
-            await stop('lie evenly');
+            await stop('What is covered, and where');
             await ui.radio('Reading window').click();
             await stop('Drag to resize');
             await ui.radio('Black').click();
@@ -103,6 +103,16 @@ export const TOURS: Record<string, Tour> = {
             await stop('Always allowed');
             await ui.search.fill('zzz');
             await stop('No app has that name');
+        },
+    },
+    triggers: {
+        setup: { settings: { app: { lastTab: 'Triggers' }, tilt: { enabled: true }, panic: { enabled: true } } },
+        async walk(sim, ui, stop) {
+            await ui.tap('Try a shake');
+            await sim.phone(phone => phone.shake(1.6, 600));
+            await stop('Too gentle');
+            await ui.tap(/^Snooze triggers/);
+            await stop('Resume triggers');
         },
     },
     schedule: {
@@ -156,13 +166,13 @@ export const TOURS: Record<string, Tour> = {
         setup: {
             pin: TEST_PIN,
             autoAnswer: 'cancel',
-            settings: { lock: { method: 'biometric', failedAttempts: 3 } },
+            settings: { lock: { method: 'biometric', failedAttempts: 3 }, tilt: { enabled: true } },
         },
         async walk(sim, ui, stop) {
             await ui.tap('4');
             await stop('Use biometrics');
-            await sim.phone(phone => phone.send({ type: 'command', command: 'windowOff' }));
-            await ui.text('Unlock to leave').waitFor();
+            await sim.phone(phone => phone.send({ type: 'command', command: 'snooze' }));
+            await ui.text('Unlock to snooze').waitFor();
             await ui.tap('Confirm');
             await stop('Wrong PIN');
             await ui.enterPin(WRONG_PIN);

@@ -14,30 +14,32 @@ interface Drawing {
 
 /** Puts Scenes on the screen, and records which cover is really there. */
 export function createWindowOutput({ get, ports, report }: Context, record: Recorder) {
-    /** Undefined while it is not known. */
-    let drawn: Scene | null | undefined = null;
+    /** The last Scene sent and not hidden since. After a failure, it is in doubt what has become of it. */
+    let sent: Scene | null = null;
+    let inDoubt = false;
 
     async function draw(scene: Scene | null) {
-        const before = drawn;
-        drawn = scene;
+        inDoubt = false;
         if (scene) {
+            sent = scene;
             return ports.overlay.show(scene);
         }
         try {
             await ports.overlay.hide();
         } catch (error) {
             // Whether it succeeds or fails, showing something else ends a window's hold on the phone.
-            if (before && holdsTouches(before)) {
-                await ports.overlay.show({ ...clearScene(get()), host: before.host }).catch(report);
+            if (sent && holdsTouches(sent)) {
+                await ports.overlay.show({ ...clearScene(get()), host: sent.host }).catch(report);
                 record({ shown: NO_COVER });
             }
             throw error;
         }
+        sent = null;
         record({ patternPlacing: get().outcome.patternPlacing + 1 });
     }
 
     async function apply({ scene, cover }: Drawing) {
-        if (!equal(scene, drawn)) {
+        if (inDoubt || !equal(scene, sent)) {
             await draw(scene);
         }
         const { shown } = get().outcome;
@@ -52,7 +54,7 @@ export function createWindowOutput({ get, ports, report }: Context, record: Reco
 
     function onFailure(error: unknown, { scene }: Drawing) {
         report(error);
-        drawn = undefined;
+        inDoubt = true;
         if (scene?.host === 'accessibility') {
             record({ fallback: true }, { fullCoverWindow: get().phone.fullCover });
         } else {
@@ -65,10 +67,10 @@ export function createWindowOutput({ get, ports, report }: Context, record: Reco
         ...output,
         /** The phone has taken the windows away by itself. */
         forget() {
-            drawn = undefined;
+            inDoubt = true;
             output.forget();
             record({ shown: NO_COVER });
         },
-        isOnFullCover: () => drawn?.host === 'accessibility',
+        isOnFullCover: () => sent?.host === 'accessibility',
     };
 }
