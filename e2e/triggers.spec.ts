@@ -6,17 +6,35 @@ import { doubleTapPanic, guardSwitch, notices, stopTime, swipeAway, tapAction } 
 const tilt = { enabled: true, baselinePitch: READING_PITCH };
 const panic = { enabled: true };
 
-test('Tilt Shield works with the app swiped away, and the notification sets a new angle', async ({ sim }) => {
+test('Tilt Shield works with the app swiped away, has a way out, and can be snoozed', async ({ sim }) => {
     await sim.start({ settings: { tilt } });
     await swipeAway(sim);
     await sim.act('Motion', 'Lay flat');
-    await expect(sim.overlay).toBeVisible();
-    await tapAction(sim, 'Use this angle');
+    await expect(sim.overlay).toHaveAttribute('data-backlight', '0.01');
+    await sim.overlay.getByRole('button', { name: 'Read at this angle' }).click();
     await expect(sim.overlay).toBeHidden();
-    await expect(notices(sim)).toHaveText([/Tilt Shield is armed/]);
-    await tapAction(sim, 'Switch triggers off');
+    await tapAction(sim, 'Snooze triggers');
     await expect(sim.reading('Sensor')).toHaveText('Off');
-    await expect(sim.reading('Service')).toHaveText('Stopped');
+    await tapAction(sim, 'Resume triggers');
+    await expect(sim.reading('Sensor')).toHaveText('10 Hz');
+});
+
+test('the cover stays past upright and face down, and steps aside for a ringing call', async ({ sim, page }) => {
+    await page.clock.install();
+    await sim.start({ settings: { tilt } });
+    await sim.open('Messages');
+    await stopTime(sim);
+    for (const [pose, visible] of [
+        ['Past upright', true],
+        ['Reading angle', false],
+        ['Face down', true],
+    ] as const) {
+        await sim.act('Motion', pose);
+        await page.clock.runFor(3000);
+        await expect(sim.overlay).toBeVisible({ visible });
+    }
+    await sim.act('Alerts', 'Call');
+    await expect(sim.overlay).toBeHidden();
 });
 
 test('turning to landscape is no tilt, but a sideways roll is when asked for', async ({ sim, page }) => {
@@ -64,14 +82,16 @@ for (const [host, setup] of [
     });
 }
 
-test('a panic takes every touch and outlasts Off, but not the process', async ({ sim }) => {
+test('a panic takes every touch and offers no Off, and ends with the process', async ({ sim }) => {
     await sim.start({ settings: { panic } });
     await sim.open('Bank');
     await sim.act('Motion', 'Hard');
     await sim.panic.hover();
     await sim.window('Bank').getByRole('button', { name: '5' }).click({ force: true });
     await expect(sim.window('Bank').getByLabel('0 of 4 digits')).toBeVisible();
-    await tapAction(sim, 'Off');
+    await sim.openShade();
+    await expect(notices(sim)).toHaveCount(1);
+    await expect(notices(sim).getByRole('button', { name: 'Off', exact: true })).toBeHidden();
     await sim.press('Back');
     await expect(sim.panic).toBeVisible();
 

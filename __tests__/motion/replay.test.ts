@@ -12,6 +12,7 @@ const FILES = {
     'good/tilt.CSV': csv(t => gravity(t >= 1000 && t < 3000 ? 65 : 25, 0)),
     'good/shake/one/a.csv': csv(t => add(gravity(25, 0), shakeAt(t - 2000, t < 3000 ? 4 : 0))),
     'good/handheld/still.csv': still,
+    'good/._tilt.CSV': '\0\x05\x16\x07Mac OS X',
     'good/notes.txt': 'not a recording',
     'mixed/a.csv': 't,x,y,z\n0,0,0,1\n20,0,oops,1',
     'mixed/b.csv': still,
@@ -32,7 +33,11 @@ afterAll(() => rmSync(folder, { recursive: true }));
 
 function npmRun(script, ...args) {
     const root = path.resolve(__dirname, '../..');
-    return spawnSync('npm', ['--prefix', root, 'run', '-s', script, '--', ...args], { cwd: folder, encoding: 'utf8' });
+    return spawnSync('npm', ['--prefix', root, 'run', '-s', script, '--', ...args], {
+        cwd: folder,
+        encoding: 'utf8',
+        env: { ...process.env, DAYS: '1' },
+    });
 }
 
 test('prints one JSON line per CSV under a folder relative to the caller, sorted by path', () => {
@@ -69,8 +74,9 @@ test.each([
     });
 });
 
-test('the benchmark counts both shake rules and the added tilts', () => {
+test('the benchmark counts both shake rules, the added tilts and the synthetic days', () => {
     const { stdout } = npmRun('bench:motion', 'good');
     expect(stdout).toMatch(/^Medium +0 \/ 0 +1 \/ 1 +0 \/ 0$/m);
-    expect(stdout).toMatch(/^40°, baseline of file +2( +100\.0 %){3}$/m);
+    expect(stdout).toMatch(/^following, 10 Hz +0 +1( +100\.0 %){2}$/m);
+    expect(stdout.match(/^following, (desk|sofa|bed|walking)( +\d+( +[\d.]+ %){2}){2}$/gm)).toHaveLength(4);
 });

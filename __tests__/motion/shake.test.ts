@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { clipped, tip } from '../../bench/motionVariants';
-import { gravity, shakeAt, turn } from '../../dev/motion/gestures';
+import { ease, gravity, shakeAt, turn } from '../../dev/motion/gestures';
 import { replayShakes } from '../../dev/motion/replay';
 import { createShakeDetector } from '../../src/engine/motion/shake';
 import { add, ZERO } from '../../src/engine/motion/vector';
-import { BREAKS, ease, sampled } from './signals';
+import { BREAKS, sampled } from './signals';
 
 const HELD = gravity(40, 0);
 const FLAT = gravity(0, 0);

@@ -1,3 +1,6 @@
+import { ease, gravity } from '../../dev/motion/gestures';
+import { createTiltDetector } from '../../src/engine/motion/tilt';
+
 /** Samples `motion(t)` for `ms`. Jitter moves each timestamp by up to that share of the interval, repeatably. */
 export function sampled(motion, ms, { hz = 50, jitter = 0 } = {}) {
     const interval = 1000 / hz;
@@ -5,12 +8,6 @@ export function sampled(motion, ms, { hz = 50, jitter = 0 } = {}) {
         const t = Math.round(interval * (index + jitter * Math.sin(index * index)));
         return { ...motion(t), t };
     });
-}
-
-/** Goes smoothly from 0 at `start` to 1 after `ms`. */
-export function ease(t, start, ms) {
-    const part = Math.max(0, Math.min(1, (t - start) / ms));
-    return part * part * (3 - 2 * part);
 }
 
 /** The ways a stream can break, each applied at time `at`. */
@@ -21,3 +18,24 @@ export const BREAKS = [
     ['an infinite value', (samples, at) => samples.map(one => (one.t === at ? { ...one, x: Infinity } : one))],
     ['a NaN timestamp', (samples, at) => samples.map(one => (one.t === at ? { ...one, t: NaN } : one))],
 ];
+
+/** A phone at this pitch, which then moves to each [time, pitch, duration] in turn. */
+export const pitches =
+    (start, ...moves) =>
+    t =>
+        gravity(
+            moves.reduce(
+                (pitch, [at, to, ms]) => pitch + (to - pitch) * (ms ? ease(t, at, ms) : Number(t >= at)),
+                start,
+            ),
+            0,
+        );
+
+export const TILT_RULE = { angleDeg: 30, holdMs: 500, sideways: false, keepAngle: false };
+
+/** When the shield triggers and releases. With no `baseline` in the rule, the samples begin at an unlock. */
+export function runTilt(samples, rule, { rotationAt = _ => 0, detector = createTiltDetector(rule.baseline) } = {}) {
+    const result = { trigger: [], release: [], detector };
+    samples.forEach(sample => result[detector.push(sample, rotationAt(sample.t), rule)]?.push(sample.t));
+    return result;
+}

@@ -34,12 +34,13 @@ export function secondOf(samples: SensorSample[], rotation: Rotation): Second {
     const half = Math.floor(samples.length / 2);
     const earlier = poseOf(mean(samples.slice(0, half)), rotation);
     const later = poseOf(mean(samples.slice(half)), rotation);
+    const { t } = samples[samples.length - 1]!;
     return {
-        t: samples[samples.length - 1]!.t,
+        t,
         earlier,
         later,
         steady: degreesBetween(earlier, later) <= STEADY_DEG,
-        lying: facingOf(later) >= 90 - FLAT_DEG && isStill(samples),
+        lying: t - samples[0]!.t >= FULL_SECOND_MS && facingOf(later) >= 90 - FLAT_DEG && isStill(samples),
     };
 }
 
@@ -83,7 +84,7 @@ export function createReadingAngle(initial: Pose | null) {
         },
         /** For while the screen is uncovered. */
         watchForPickUp({ t, later, lying }: Second) {
-            if (lying) {
+            if (lying && pose) {
                 lastLyingAt = t;
             } else if (t - lastLyingAt <= PICK_UP_MS && pitchOf(later) >= RAISED_DEG) {
                 takeAnew(t, pose);
