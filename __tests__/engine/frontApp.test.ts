@@ -109,6 +109,14 @@ describe('a late event', () => {
         expect([await everBare(phone, () => {}), phone.pendingTimers]).toEqual([false, 0]);
     });
 
+    test('from an app that Android never named leaves it covered', async () => {
+        const phone = await inApp(photos, {}, { stillApps: true });
+        phone.reconnectFullCover();
+        await phone.advance(10_000);
+        await phone.act(() => phone.openApp(bank));
+        expect(await everBare(phone, phone.sendLateEvent)).toBe(false);
+    });
+
     test('from a private app does not keep the next one covered', async () => {
         const phone = await inApp(bank, {}, { lateEvents: true });
         await stayIn(phone, messages);

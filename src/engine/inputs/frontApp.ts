@@ -39,8 +39,8 @@ interface Stay {
     app: string | null;
     kind: FrontWindow['kind'];
     since: number;
-    /** The apps left within the last `LATE_MS`. */
-    recent: string[];
+    /** The apps left within the last `LATE_MS`. Null is one that was never named, and so could be any. */
+    recent: (string | null)[];
     /** Those that are still on their way out. */
     leaving: string[];
     /** Those that have spoken again so soon that any of them may be the one in front. */
@@ -71,7 +71,7 @@ export function createFrontApp({ get, writerOf, watch, deadlines, ports }: Conte
         write({
             app,
             others: named(...leaving, ...rivals, beside, sheet).filter(other => other !== app),
-            inDoubt: named(...rivals, rivals.length > 0 ? app : null, ...recent.filter(isPrivate)),
+            inDoubt: named(...rivals, rivals.length > 0 ? app : null, ...named(...recent).filter(isPrivate)),
         });
     }
 
@@ -102,7 +102,7 @@ export function createFrontApp({ get, writerOf, watch, deadlines, ports }: Conte
 
     function arrive(app: string | null, kind: FrontWindow['kind'], rivals: FrontWindow[] = []) {
         const leaving = named(stay.app, ...get().front.others).filter(other => other !== app);
-        const recent = named(stay.app, ...stay.recent).filter(other => other !== app);
+        const recent = [...new Set([stay.app, ...stay.recent])].filter(other => other !== app);
         const beside = kind === 'activity' && app !== stay.beside ? stay.beside : undefined;
         expectLateEvents({ app, kind, recent, leaving, rivals, beside, sheet: undefined });
         if (kind === 'recents') {
@@ -118,7 +118,7 @@ export function createFrontApp({ get, writerOf, watch, deadlines, ports }: Conte
         const rivals = stay.rivals.filter(rival => rival.packageName !== packageName);
         if (packageName === stay.app) {
             update({ rivals: stay.recent.length > 0 ? rivals : [], sheet: undefined });
-        } else if (!stay.recent.includes(packageName)) {
+        } else if (!stay.recent.includes(packageName) && !stay.recent.includes(null)) {
             arrive(packageName, kind);
         } else if (isPrivate(packageName)) {
             // While in doubt, a private app is taken to be the one in front.
