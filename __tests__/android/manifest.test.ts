@@ -171,3 +171,9 @@ test('react-native-sensors is patched to build under Gradle 9 and to send every 
     expect(read('node_modules/react-native-sensors/android/build.gradle')).not.toMatch(/jcenter|buildscript/);
     expect(library['main/java/com/sensors/RNSensor.java']).not.toContain('lastReading');
 });
+
+test("Notifee's patch keeps the service when its task ends, and resets it at a stop", () => {
+    const patch = read('patches/@notifee+react-native+9.1.8.patch');
+    expect(patch).toMatch(/^\+.*startHeadlessTask\(FOREGROUND_NOTIFICATION_TASK_KEY, eventMap, 0, null\)/m);
+    expect(patch).toMatch(/void stopForegroundService\(.*\n\+.*completeForegroundService\(\)/);
+});

@@ -19,10 +19,15 @@ describe('starting', () => {
         expect(jest.getTimerCount()).toBe(0);
     });
 
+    test('user report: ClipCascade: the service runs with no headless task, which would wake the app on every frame', async () => {
+        await outcome(service.run(notice()));
+        expect(notifee).toMatchObject({ foreground: true, liveTasks: 0 });
+    });
+
     test('a second run updates the notification of the same service', async () => {
         await outcome(service.run(notice()));
         await outcome(service.run(notice('Paused')));
-        expect(notifee).toMatchObject({ starts: 1, liveTasks: 1, shown: { title: 'Paused' } });
+        expect(notifee).toMatchObject({ starts: 1, shown: { title: 'Paused' } });
     });
 
     test('takes over a service that outlived a reload of the JavaScript', async () => {
@@ -56,32 +61,37 @@ describe('starting', () => {
         expect(notifee.foreground).toBe(true);
     });
 
-    test('an unconfirmed start rejects, and its late runner does not live on', async () => {
-        notifee.runnerDelay = 8000;
-        expect(await outcome(service.run(notice()))).toMatch('did not start');
-        expect(notifee).toMatchObject({ foreground: false, liveTasks: 0 });
-    });
+    test.each(['neverStarts', 'staysInBackground'])(
+        'a start that Android refuses in silence rejects, and a later one works: %s',
+        async fault => {
+            notifee[fault] = true;
+            expect(await outcome(service.run(notice()))).toMatch('did not start');
+            expect(shell.sticky).toBe(false);
+            notifee[fault] = false;
+            expect(await outcome(service.run(notice()))).toBe('done');
+            expect(notifee).toMatchObject({ crashed: false, foreground: true });
+        },
+    );
 
-    test('a late runner from an earlier start does not end the next one', async () => {
+    test('a service that runs is kept, however late its runner', async () => {
         notifee.runnerDelay = 8000;
-        service.run(notice()).catch(() => (notifee.runnerDelay = 0));
         expect(await outcome(service.run(notice()))).toBe('done');
-        expect(notifee.foreground).toBe(true);
+        expect(notifee).toMatchObject({ foreground: true, starts: 1, liveTasks: 0 });
     });
 
     test('after Android has stopped the service, the next run starts it again without a crash', async () => {
         await outcome(service.run(notice()));
         notifee.stopBySystem();
         await outcome(service.run(notice('Paused')));
-        expect(notifee).toMatchObject({ crashed: false, foreground: true, starts: 2, liveTasks: 1 });
+        expect(notifee).toMatchObject({ crashed: false, foreground: true, starts: 2 });
     });
 });
 
 describe('stopping', () => {
-    test('ends the headless task too, which would otherwise cost a callback on every frame', async () => {
+    test('takes the service and its notification away', async () => {
         await outcome(service.run(notice()));
         await outcome(service.stop());
-        expect(notifee).toMatchObject({ foreground: false, liveTasks: 0 });
+        expect(notifee).toMatchObject({ foreground: false, shown: null });
     });
 
     test('does nothing when the service is not running', async () => {
@@ -92,7 +102,7 @@ describe('stopping', () => {
     test('a start straight after a stop survives that stop', async () => {
         await outcome(service.run(notice()));
         await outcome(service.stop().then(() => service.run(notice())));
-        expect(notifee).toMatchObject({ crashed: false, foreground: true, liveTasks: 1 });
+        expect(notifee).toMatchObject({ crashed: false, foreground: true, starts: 2 });
     });
 });
 
@@ -108,7 +118,7 @@ describe('the sticky service', () => {
     test("stops before Notifee's, which can then take the notification away", async () => {
         await outcome(service.run(notice()));
         let notifeeWasUp;
-        native.SidelongService.stopSticky.mockImplementationOnce(async () => (notifeeWasUp = notifee.liveTasks === 1));
+        native.SidelongService.stopSticky.mockImplementationOnce(async () => (notifeeWasUp = notifee.foreground));
         await outcome(service.stop());
         expect([notifeeWasUp, notifee.foreground]).toEqual([true, false]);
     });
@@ -121,7 +131,7 @@ describe('the sticky service', () => {
 
     test.each([
         ['refused', { refuses: true }],
-        ['never confirmed', { runnerDelay: 8000 }],
+        ['never made', { neverStarts: true }],
     ])('outlasts a start that is %s', async (_, fault) => {
         shell.sticky = true;
         Object.assign(notifee, fault);

@@ -18,18 +18,12 @@ export function createGuardService(clock: Clock): GuardService {
     let stoppedAt = -Infinity;
     let onRunner = () => {};
     let lastTurn: Promise<unknown> = Promise.resolve();
-    const runners: (() => void)[] = [];
 
     const wait = (ms: number) => new Promise<void>(resolve => clock.delay(ms, resolve));
     const display = async (notice: ServiceNotice) => notifee.displayNotification(toNotification(SERVICE_ID, notice));
 
-    // Ending any runner takes down whichever service runs by then, so they all last exactly as long as the run.
-    notifee.registerForegroundService(async () => {
-        if (shown) {
-            onRunner();
-            await new Promise<void>(end => runners.push(end));
-        }
-    });
+    // React Native wakes on every frame while a runner lasts, so Notifee is patched to keep its service without one.
+    notifee.registerForegroundService(async () => onRunner());
 
     function ask(notice: ServiceNotice) {
         const again = () => display(notice);
@@ -38,32 +32,34 @@ export function createGuardService(clock: Clock): GuardService {
             .catch(refusal => NativeService.openInvisibleActivity().then(again, () => Promise.reject(refusal)));
     }
 
-    /** A displayed notification means only that the start was asked for. The runner being called is the proof. */
     async function startNotifee(notice: ServiceNotice) {
         const rest = stoppedAt + REST_MS - clock.now();
         if (rest > 0) {
             await wait(rest);
         }
         shown = notice;
+        const runnerCalled = new Promise<void>(resolve => (onRunner = resolve));
         try {
             await ask(notice);
-            if (runners.length === 0) {
-                await nextRunner();
-            }
+            await confirmStart(runnerCalled);
         } catch (error) {
             await stopNotifee();
             throw error;
         }
     }
 
-    function nextRunner() {
-        return new Promise<void>((resolve, reject) => {
-            const cancel = clock.delay(CONFIRM_MS, () => reject(new Error('The foreground service did not start')));
-            onRunner = () => {
-                cancel();
-                resolve();
-            };
+    /**
+     * A displayed notification means only that the start was asked for. Notifee calls the runner once it has tried,
+     * even if Android has silently ignored it, as under Restricted battery use.
+     */
+    async function confirmStart(runnerCalled: Promise<void>) {
+        await new Promise<void>(resolve => {
+            const cancel = clock.delay(CONFIRM_MS, resolve);
+            runnerCalled.then(cancel).then(resolve);
         });
+        if (!(await NativeService.isRunning())) {
+            throw new Error('The foreground service did not start');
+        }
     }
 
     async function runNotifee(notice: ServiceNotice) {
@@ -82,7 +78,6 @@ export function createGuardService(clock: Clock): GuardService {
     async function stopNotifee() {
         if (shown) {
             shown = null;
-            runners.splice(0).forEach(end => end());
             await notifee.stopForegroundService();
             stoppedAt = clock.now();
         }

@@ -1,7 +1,7 @@
 const EVENT = 'app.notifee.notification-event';
 const RUNNER = 'app.notifee.foreground-service-headless-task';
 
-/** Notifee's native half, with its one static notification id and its stop that names no start. */
+/** Notifee's native half as patched, with its one static notification id and its stop that names no start. */
 export function notifeeStandIn({ AppRegistry, DeviceEventEmitter }) {
     const tasks = {};
     jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation((name, provider) => (tasks[name] = provider));
@@ -15,12 +15,13 @@ export function notifeeStandIn({ AppRegistry, DeviceEventEmitter }) {
     function onStartCommand(notification) {
         if (currentId === null) {
             currentId = notification.id;
-            notifee.foreground = true;
+            notifee.foreground = !notifee.staysInBackground;
             notifee.starts++;
             setTimeout(runTask, notifee.runnerDelay, notification);
+        } else {
+            notifee.crashed ||= !notifee.foreground;
         }
-        notifee.crashed ||= !notifee.foreground;
-        if (currentId === notification.id) {
+        if (notifee.foreground && currentId === notification.id) {
             notifee.shown = notification;
         }
     }
@@ -29,12 +30,13 @@ export function notifeeStandIn({ AppRegistry, DeviceEventEmitter }) {
         notifee.liveTasks++;
         await tasks[RUNNER]()({ notification });
         notifee.liveTasks--;
-        currentId = null;
-        takeDown();
     }
 
     const notifee = {
         refuses: false,
+        /** Two ways in which Android refuses without an error. */
+        neverStarts: false,
+        staysInBackground: false,
         runnerDelay: 500,
         foreground: false,
         crashed: false,
@@ -56,11 +58,14 @@ export function notifeeStandIn({ AppRegistry, DeviceEventEmitter }) {
                 if (notifee.refuses) {
                     throw new Error('startForegroundService() not allowed');
                 }
-                setTimeout(onStartCommand, 0, notification);
+                if (!notifee.neverStarts) {
+                    setTimeout(onStartCommand, 0, notification);
+                }
             },
             cancelAllNotificationsWithIds: async ids => ids.forEach(id => notifee.ordinary.delete(id)),
             stopForegroundService: jest.fn(async () => {
-                setTimeout(() => (currentId = null));
+                currentId = null;
+                takeDown();
                 setTimeout(takeDown, 200);
             }),
         },
