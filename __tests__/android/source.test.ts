@@ -49,12 +49,17 @@ test("a notification's title and text are never read", () => {
     expect(everything).not.toMatch(/tickerText|contentView|publicVersion/);
 });
 
-test('of an accessibility event, only the package, the type and the class are read', () => {
+test('of an accessibility event, only the package, the class and the kind of change are read', () => {
     expect(captures(code['overlay/FullCoverService.kt'], /\bevent\??\.(\w+)/g)).toEqual([
         'packageName',
         'eventType',
         'className',
+        'contentChangeTypes',
     ]);
+});
+
+test('a pane that goes away is not reported as a window that came to the front', () => {
+    expect(code['overlay/FullCoverService.kt']).toContain('!isPaneLeaving(event)) { Inbox.post(Events.frontWindow(');
 });
 
 test('Full cover hears redraws, scrolls and taps only while some app is being watched for them', () => {
@@ -77,10 +82,16 @@ test('a refused promotion neither crashes nor stops the sticky service', () => {
     expect(everything).not.toMatch(/stopSelf|startForegroundService/);
 });
 
-test('on the lock screen, the tile and the widget pass only commands that cannot lower protection', () => {
+test("a restart that comes after the engine's own start keeps the engine's notification", () => {
+    expect(code['service/RunningServices.kt']).toContain('it.foreground && it.pid == Process.myPid()');
+    expect(code['service/StickyService.kt']).toContain('if (isGuardServiceRunning()) shownNotification() else null');
+});
+
+test('on the lock screen, the tile, the widget and shortcuts pass only commands that cannot lower protection', () => {
     expect(captures(code['shortcuts/LockScreen.kt'], /"(\w+)"/g)).toEqual(['shortcutOn', 'retry']);
     expect(code['shortcuts/ShortcutTile.kt']).toMatch(/if \(needsPhoneUnlock\(face.command\) \|\| [^{]* unlockAndRun/);
     expect(code['shortcuts/CommandReceiver.kt']).toContain('if (!needsPhoneUnlock(command)) Inbox.postFrom');
+    expect(code['shortcuts/LauncherShortcutActivity.kt']).toContain('|| needsPhoneUnlock(command)) return finish()');
 });
 
 test('the Kotlin stores nothing', () => {
