@@ -117,6 +117,7 @@ test('a stopped trigger stays on, says why, and can be tried again', async ({ si
     await sim.phone(phone => phone.setFault('sensor', { fail: true }));
     await expect(ui.text('The motion sensor stopped')).toBeVisible();
     await expect(ui.text('not working for now')).toBeVisible();
+    await expect(ui.picture(/No readings/)).toBeVisible();
     await expect(ui.toggle('Tilt Shield')).toBeChecked();
     await stopTime(sim);
     await sim.phone(phone => phone.setFault('sensor'));
@@ -128,15 +129,15 @@ test('a stopped trigger stays on, says why, and can be tried again', async ({ si
 
 test('Snooze counts down, and Resume ends it', async ({ sim, ui }) => {
     await sim.start({ settings: { app } });
-    await expect(ui.button('Snooze triggers')).toBeDisabled();
+    await expect(ui.button('Snooze')).toBeDisabled();
     await ui.toggle('Tilt Shield').click();
-    await ui.tap('Snooze triggers');
+    await ui.tap('Snooze');
     await expect(ui.text('60 minutes left')).toBeVisible();
     await sim.phone(phone => phone.skip(18 * 60_000));
     await expect(ui.text('42 minutes left')).toBeVisible();
     await expect(ui.toggle('Tilt Shield')).toBeChecked();
-    await ui.tap('Resume triggers');
-    await expect(ui.text('Snoozed')).toBeHidden();
+    await ui.tap('Resume');
+    await expect(ui.text('Snoozed')).toHaveCount(0);
 });
 
 test('the tab says what Full cover adds, and leads to it', async ({ sim, ui }) => {

@@ -18,9 +18,13 @@ export const TRIGGERS = {
 };
 
 export const SNOOZE = {
-    detail: 'For an hour, then they come back',
-    nothingOn: 'For when a trigger is on',
-    left: (seconds: number) => `Snoozed: ${counted(Math.max(1, Math.ceil(seconds / 60)), 'minute')} left`,
+    offer: { title: 'Snooze triggers', detail: 'For one hour' },
+    running: (seconds: number) => ({
+        title: 'Triggers snoozed',
+        detail: `${counted(Math.max(1, Math.ceil(seconds / 60)), 'minute')} left`,
+    }),
+    start: 'Snooze',
+    resume: 'Resume',
 };
 
 export const TILT = {
@@ -28,6 +32,7 @@ export const TILT = {
     detail: 'Covers when you tip it',
     gauge: 'Tilt gauge',
     waiting: 'Hold it as you read',
+    noReadings: 'No readings',
     fromBaseline: { pitch: 'from your reading angle', roll: 'sideways from your angle' },
     covered: 'Covered: tip it back',
     releasesAt: (angle: number) => `Lifts within ${degrees(angle)}`,
@@ -37,9 +42,7 @@ export const TILT = {
     action: 'When tilted',
     actions: { guard: 'Guard on', dimMax: 'Dim to max', pattern: 'Pattern' },
     sideways: { title: 'Sideways tilt too', detail: 'Also when the screen rolls towards a neighbour' },
-    keepAngle: 'Keep one angle',
-    angleKept: 'Your reading angle changes only when you set it',
-    angleFollows: 'Off: the angle is taken at each unlock, and follows your hand',
+    keepAngle: { title: 'Keep one angle', detail: 'Otherwise it is taken at each unlock and follows your hand' },
 };
 
 export const SHAKE = {
@@ -69,7 +72,7 @@ export const SHAKE = {
         results: {
             counted: 'That is a shake',
             tooGentle: 'Too gentle',
-            irregular: 'Hard enough: keep it going, back and forth',
+            irregular: 'Too brief or uneven',
         } satisfies Record<Attempt['result'], string>,
         force: (g: number) => `${g.toFixed(1)}\u00a0g`,
     },

@@ -37,12 +37,14 @@ export function Gauge() {
     const { tilt } = useEngine();
     const triggerAt = useEngineState(state => state.settings.tilt.angleDeg);
     const tilted = useEngineState(state => state.outcome.shown.reason === 'tilt');
-    const [reading, setReading] = useState<TiltReading | null>(null);
-    useFocusEffect(useCallback(() => tilt.watch(setReading), [tilt]));
+    const silent = useEngineState(state => state.outcome.failed.includes('sensor'));
+    const [latest, setLatest] = useState<TiltReading | null>(null);
+    useFocusEffect(useCallback(() => tilt.watch(setLatest), [tilt]));
 
+    const reading = silent ? null : latest;
     const releaseAt = triggerAt - RELEASE_GAP_DEG;
     const angle = degrees(Math.abs(reading?.offset ?? 0));
-    const caption = captionOf(reading, tilted);
+    const caption = silent ? TILT.noReadings : captionOf(reading, tilted);
     return (
         <>
             <View accessible role="img" aria-label={`${TILT.gauge}, ${angle}, ${caption}`} style={styles.dial}>

@@ -50,8 +50,7 @@ export function TiltCard({ sensing }: TiltCardProps) {
             </Block>
             <SwitchRow {...TILT.sideways} on={sidewaysToo} onChange={sideways => settings.save('tilt', { sideways })} />
             <SwitchRow
-                title={TILT.keepAngle}
-                detail={angleKept ? TILT.angleKept : TILT.angleFollows}
+                {...TILT.keepAngle}
                 on={angleKept}
                 onChange={keepAngle => settings.save('tilt', { keepAngle })}
             />

@@ -14,7 +14,7 @@ import { TiltCard } from './TiltCard';
 
 export function TriggersScreen() {
     const { navigate } = useStack();
-    const sensing = useProtection(({ tilt }) => tilt !== 'noSensor');
+    const sensing = useEngineState(state => state.phone.hasAccelerometer);
     const stopped = useProtection(({ tilt, shake }) => [tilt, shake].includes('stopped'));
     const fullCover = useEngineState(state => state.phone.fullCover);
     return (
