@@ -76,7 +76,7 @@ test('times follow the phone’s 12 hour clock', async ({ sim, ui }) => {
     await expect(field(sim, 'Start')).toHaveValue('10:00');
     await expect(ui.radio('PM').first()).toBeChecked();
     await ui.radio('AM').last().click();
-    await expect(ui.text('10 hours 30 minutes · ends the next day')).toBeVisible();
+    await expect(ui.text('10 hours 30 minutes · ends next day')).toBeVisible();
     await ui.tap('Save');
     await expect(ui.toggle('10:00 PM – 8:30 AM, Weekdays')).toBeChecked();
     await sim.phone(phone => phone.configure({ uses24Hour: true }));

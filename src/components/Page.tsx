@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
 import { COLUMN_WIDTH, SPACE } from '../theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Frame } from './Frame';
 import { Heading, type HeadingProps } from './Heading';
 
@@ -30,14 +31,16 @@ export function Page({ lead, children, ...heading }: PageProps) {
     const split = useLayout().landscape && lead !== undefined;
     return (
         <Frame>
-            <View style={styles.columns}>
-                <Column style={split && styles.first}>
-                    <Heading {...heading} />
-                    {lead}
-                    {!split && children}
-                </Column>
-                {split && <Column>{children}</Column>}
-            </View>
+            <AboveKeyboard>
+                <View style={styles.columns}>
+                    <Column style={split && styles.first}>
+                        <Heading {...heading} />
+                        {lead}
+                        {!split && children}
+                    </Column>
+                    {split && <Column>{children}</Column>}
+                </View>
+            </AboveKeyboard>
         </Frame>
     );
 }

@@ -17,7 +17,7 @@ export const ONBOARDING = {
     },
     tools: {
         title: 'Pick your cover',
-        starts: 'Pick one, and the guard comes on as you finish.',
+        starts: 'Choose one, and the guard comes on when you tap Finish.',
         waits: 'It will be ready for when you let Sidelong draw over other apps.',
         tile: 'On or off from any app',
     },

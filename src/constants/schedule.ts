@@ -50,7 +50,7 @@ export const SCHEDULE = {
 
     allDay: 'All day',
     span: (start: string, end: string) => `${start}\u00a0– ${end}`,
-    overnight: (words: string) => `${words} · ends the next day`,
+    overnight: (words: string) => `${words} · ends next day`,
     length: (minutes: number) =>
         [
             minutes >= 60 && counted(Math.floor(minutes / 60), 'hour'),

@@ -17,11 +17,12 @@ interface ThumbnailProps {
 function Thumbnail({ shape }: ThumbnailProps) {
     const [{ width }, onLayout] = useSize();
     const [{ height }, onPreviewLayout] = useSize();
+    const { cramped } = useLayout();
     const scale = width / PREVIEW_WIDTH;
     return (
         <View onLayout={onLayout} style={[styles.thumbnail, { height: height * scale }]}>
             <View onLayout={onPreviewLayout} style={[styles.preview, { transform: [{ scale }] }]}>
-                <ShapePreview shape={shape} lines={5} />
+                <ShapePreview shape={shape} lines={cramped ? 3 : 5} />
             </View>
         </View>
     );

@@ -22,15 +22,18 @@ export function ToolsStep({ canCover, ...pick }: ToolsStepProps) {
             <ShapePicker {...pick} />
         </View>
     );
+    const addTile = <AddShortcut kind="tile" />;
     return (
         <Step picture={split && picker} title={title} body={canCover ? starts : waits}>
             {!split && picker}
-            <Card>
-                <Row icon={PanelTop} title={SHORTCUTS.tile.title} detail={tile} />
-                <Block>
-                    <AddShortcut kind="tile" />
-                </Block>
-            </Card>
+            {split ? (
+                addTile
+            ) : (
+                <Card>
+                    <Row icon={PanelTop} title={SHORTCUTS.tile.title} detail={tile} />
+                    <Block>{addTile}</Block>
+                </Card>
+            )}
         </Step>
     );
 }

@@ -1,6 +1,5 @@
 import { useRef } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
-import { AboveKeyboard } from '../../components/AboveKeyboard';
 import { Button } from '../../components/Button';
 import { Block, Caption, Card, Hint } from '../../components/Card';
 import { Trash2 } from '../../components/icons';
@@ -40,29 +39,27 @@ export function RangeScreen({ route, navigation }: ScreenProps<'Range'>) {
         </Card>
     );
     return (
-        <AboveKeyboard>
-            <Page
-                title={RANGE_EDITOR.titles[range ? 'edit' : 'add']}
-                subtitle={RANGE_EDITOR.subtitle}
-                onBack={navigation.goBack}
-                lead={timesCard}>
-                <Caption>{RANGE_EDITOR.days}</Caption>
-                <DayPicker days={days} onChange={picked => change({ days: picked })} />
-                <FieldError message={errorOf('days')} />
-                <Button label={RANGE_EDITOR.save} onPress={save} style={styles.save} />
-                <FieldError message={refusal} />
-                {range && (
-                    <Card>
-                        <LinkRow
-                            danger
-                            icon={Trash2}
-                            title={RANGE_EDITOR.remove.action}
-                            onPress={() => navigation.navigate('DeleteRange', { range })}
-                        />
-                    </Card>
-                )}
-            </Page>
-        </AboveKeyboard>
+        <Page
+            title={RANGE_EDITOR.titles[range ? 'edit' : 'add']}
+            subtitle={RANGE_EDITOR.subtitle}
+            onBack={navigation.goBack}
+            lead={timesCard}>
+            <Caption>{RANGE_EDITOR.days}</Caption>
+            <DayPicker days={days} onChange={picked => change({ days: picked })} />
+            <FieldError message={errorOf('days')} />
+            <Button label={RANGE_EDITOR.save} onPress={save} style={styles.save} />
+            <FieldError message={refusal} />
+            {range && (
+                <Card>
+                    <LinkRow
+                        danger
+                        icon={Trash2}
+                        title={RANGE_EDITOR.remove.action}
+                        onPress={() => navigation.navigate('DeleteRange', { range })}
+                    />
+                </Card>
+            )}
+        </Page>
     );
 }
 
