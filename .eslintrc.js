@@ -9,8 +9,15 @@ const react = {
 };
 const icons = { name: 'lucide-react-native', message: 'Import icons one by one: the barrel adds 1.8 MB.' };
 
-const forbid = (...patterns) => ({
-    '@typescript-eslint/no-restricted-imports': ['error', { patterns, paths: [{ ...icons, allowTypeImports: true }] }],
+/** Each ban has a `group` of patterns or one exact `name`. */
+const forbid = (...bans) => ({
+    '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+            patterns: bans.filter(ban => ban.group),
+            paths: [{ ...icons, allowTypeImports: true }, ...bans.filter(ban => ban.name)],
+        },
+    ],
 });
 
 /** Each folder may import values only from those before it, so no two import each other's. Types may go either way. */
@@ -29,12 +36,9 @@ const SOURCE_ORDER = [
 const ENGINE_ORDER = ['apps', 'motion', 'time', 'inputs', 'protection', 'lock', 'notifications', 'outputs'];
 const WITHOUT_REACT = ['storage', 'constants', 'engine'];
 
-const typesOnly = group => ({
-    group,
-    allowTypeImports: true,
-    message: 'That would let two folders import each other.',
-});
-const laterThan = (folder, order) => order.slice(order.indexOf(folder) + 1).map(later => typesOnly([`**/${later}/**`]));
+const typesOnly = { allowTypeImports: true, message: 'That would let two folders import each other.' };
+const laterThan = (folder, order) =>
+    order.slice(order.indexOf(folder) + 1).map(later => ({ ...typesOnly, group: [`../**/${later}`] }));
 const entries = path => readdirSync(join(__dirname, path), { withFileTypes: true });
 
 for (const [path, order] of [
@@ -51,7 +55,10 @@ for (const [path, order] of [
 const rootFiles = entries('src/engine')
     .filter(entry => entry.isFile())
     .map(({ name }) => parse(name).name);
-const engineRoot = typesOnly(rootFiles.flatMap(name => [`../${name}`, `../../${name}`]));
+const engineRoot = [
+    { ...typesOnly, group: rootFiles.flatMap(name => [`../${name}`, `../../${name}`]) },
+    ...['..', '../..'].map(name => ({ ...typesOnly, name })),
+];
 
 const sourceRules = folder => [
     dev,
@@ -80,7 +87,7 @@ module.exports = {
         })),
         ...ENGINE_ORDER.map(folder => ({
             files: [`src/engine/${folder}/**/*.ts`],
-            rules: forbid(...sourceRules('engine'), ...laterThan(folder, ENGINE_ORDER), engineRoot),
+            rules: forbid(...sourceRules('engine'), ...laterThan(folder, ENGINE_ORDER), ...engineRoot),
         })),
         { files: ['{dev,e2e,bench}/**/*.{ts,tsx}'], rules: forbid(platform) },
     ],
