@@ -4,7 +4,8 @@ import { PACKAGES, PERMISSIONS, READING_PITCH, TEST_PIN } from '../dev/phone';
 import { chromiumPath } from '../e2e/support/chromium';
 import { withDevServer } from '../e2e/support/devServer';
 import { type Setup, type Simulator, simulatorOn } from '../e2e/support/simulator';
-import { appSwitch, tapDigits } from '../e2e/support/steps';
+import { appButton, appSwitch, tapAction, tapDigits } from '../e2e/support/steps';
+import type { CoverShape } from '../src/storage/documents';
 
 const FOLDER = join(__dirname, '../docs/screenshots');
 const SETTLE_MS = 1500;
@@ -20,6 +21,11 @@ interface Shot {
     act?(sim: Simulator): Promise<void>;
     wholePage?: boolean;
 }
+
+const guarded = (shape: CoverShape): Setup => ({
+    granted: PERMISSIONS,
+    settings: { guard: { guardEnabled: true }, cover: { shape } },
+});
 
 const SHOTS: Record<string, Shot> = {
     home: {
@@ -40,9 +46,29 @@ const SHOTS: Record<string, Shot> = {
             settings: { app: { lastTab: 'Triggers' }, tilt: { enabled: true, baselinePitch: READING_PITCH - 12 } },
         },
     },
-    'reading-window': {
-        setup: { granted: PERMISSIONS, settings: { guard: { guardEnabled: true }, cover: { shape: 'window' } } },
-        act: sim => sim.open('Messages'),
+    'quick-controls': {
+        setup: guarded('whole'),
+        async act(sim) {
+            await sim.open('Messages');
+            await tapAction(sim, 'Adjust');
+        },
+    },
+    'reading-window': { setup: guarded('window'), act: sim => sim.open('Messages') },
+    typing: {
+        setup: guarded('window'),
+        async act(sim) {
+            await sim.open('Messages');
+            await sim.phone(phone => phone.tapControl('typingOn'));
+            await sim.window('Messages').getByRole('textbox').click();
+            await sim.page.keyboard.type('See you at six');
+        },
+    },
+    schedule: {
+        setup: {},
+        async act(sim) {
+            await appButton(sim, /^Schedule/).click();
+            await appButton(sim, /^Commute/).click();
+        },
     },
     notifications: {
         setup: {

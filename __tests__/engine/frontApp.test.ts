@@ -44,7 +44,7 @@ describe('an unknown front app counts as private', () => {
             scene: null,
             toasts: [TOASTS.fullCoverDropped],
             notice: { title: 'Full cover is not running' },
-            tile: { detail: 'Full cover stopped' },
+            tile: { detail: 'Off · Full cover stopped' },
         });
         await phone.act(() => phone.configure({ fullCoverStuck: false }));
         expect([covered(phone), phone.state.tile.detail]).toEqual([true, 'Off']);

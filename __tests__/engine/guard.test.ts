@@ -107,7 +107,10 @@ describe('losing the overlay permission', () => {
         expect(phone.state).toMatchObject({
             scene: null,
             notice: null,
-            warning: null,
+            warning: {
+                title: 'Screen Guard is still off',
+                actions: [{ command: 'restore' }, { command: 'dismissStop' }],
+            },
             toasts: [`Screen Guard ${LOST}`],
         });
         expect(phone.storedDocument('guard')).toMatchObject({ guardEnabled: false, stopReason: 'permission' });

@@ -6,10 +6,14 @@ import { coldPhone, EVERYTHING, GUARD_ON, openPhone, phoneIn, tiltBy, WITH_PIN }
 
 const TILT = { tilt: { enabled: true, keepAngle: true, baselinePitch: 40 } };
 const LAYER = { guard: { guardEnabled: true, mode: 'dim', layer: 'pattern' }, app: { shortcutTool: 'pattern' } };
+const BOLD_PATTERN = { ...GUARD_ON, pattern: { opacity: 40 } };
 
 /** Each command that lowers protection, with settings under which it applies. */
 const LOWERING = {
     off: GUARD_ON,
+    switchOff: GUARD_ON,
+    windowOn: BOLD_PATTERN,
+    readingWindow: BOLD_PATTERN,
     pause: GUARD_ON,
     lighter: GUARD_ON,
     windowOff: { ...GUARD_ON, cover: { shape: 'window' } },
@@ -36,6 +40,8 @@ describe.each([
     ['Pause', LOWERING.pause, phone => phone.tapAction('pause')],
     ['Snooze', LOWERING.snooze, phone => phone.tapAction('snooze')],
     ['Lighter', LOWERING.lighter, send('lighter')],
+    ['a window that drops a bold pattern', LOWERING.windowOn, send('windowOn')],
+    ['the same from the launcher', LOWERING.readingWindow, phone => phone.tapLauncherShortcut('readingWindow')],
     ['leaving the window', LOWERING.windowOff, send('windowOff')],
     ['a tile that takes its layer off', LOWERING.removeLayer, phone => phone.tapTile()],
     ['the tile', GUARD_ON, phone => phone.tapTile()],

@@ -108,7 +108,7 @@ describe('private apps', () => {
         expect([phone.visibleScene, phone.state.notice.body, phone.state.tile.detail]).toEqual([
             null,
             'Private apps are not guarded',
-            'Needs Full cover',
+            'On · Needs Full cover',
         ]);
     });
 

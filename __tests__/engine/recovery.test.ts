@@ -136,7 +136,7 @@ test('Restricted battery use is said, and the service returns once it is lifted'
     await phone.advance(1000);
     expect(phone.protection()).toMatchObject({ obstacles: ['battery'], tilt: 'stopped', shake: 'stopped' });
     expect(phone.visibleNotices).toMatchObject([{ body: 'Battery use is restricted' }]);
-    expect([phone.state.tile.detail, phone.pendingTimers]).toEqual(['Battery restricted', 0]);
+    expect([phone.state.tile.detail, phone.pendingTimers]).toEqual(['On · Battery restricted', 0]);
     await phone.act(() => phone.configure({ batteryRestricted: false }));
     expectRunning(phone);
 });

@@ -121,7 +121,7 @@ describe('three crashes in a few minutes', () => {
                 notice: null,
                 sticky: false,
                 scene: { panic: null },
-                warning: { body: 'Sidelong stopped after three crashes' },
+                warning: { body: 'Sidelong keeps crashing' },
                 tile: { detail: 'Crashed · Try again' },
             });
         },

@@ -16,7 +16,7 @@ test.each(Object.entries(TRUNCATED))(
         expect([damaged(phone), phone.engineState().settings, phone.pendingTimers]).toEqual([[name], DEFAULTS, 0]);
         expect(phone.state).toMatchObject({
             warning: { title: 'Some settings were damaged' },
-            widget: { detail: 'Settings damaged' },
+            widget: { detail: 'Off · Settings damaged' },
         });
         expect(phone.state.stored).toEqual({ [name]: text });
     },

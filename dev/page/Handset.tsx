@@ -6,7 +6,7 @@ import { phone, usePhone, usePhoneFields } from '../simulator';
 
 const BEZEL = 10;
 /** The picture tips less than the phone does, so that the screen stays usable at every angle. */
-const TIP_SHARE = 0.6;
+const tip = (degrees: number) => Math.max(-50, Math.min(50, 0.6 * degrees));
 
 const screen = <Screen />;
 
@@ -38,8 +38,8 @@ export function Handset() {
     const scale = Math.min(1, room.width / width, room.height / height);
     const transforms = [
         scale < 1 && `scale(${scale})`,
-        pitch !== READING_PITCH && `rotateX(${(READING_PITCH - pitch) * TIP_SHARE}deg)`,
-        roll !== 0 && `rotateY(${roll * TIP_SHARE}deg)`,
+        pitch !== READING_PITCH && `rotateX(${tip(READING_PITCH - pitch)}deg)`,
+        roll !== 0 && `rotateY(${tip(roll)}deg)`,
     ];
     const style = {
         padding: BEZEL,

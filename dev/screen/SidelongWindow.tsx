@@ -1,4 +1,5 @@
 import { type SyntheticEvent, useEffect, useRef } from 'react';
+import { BARS } from '../activity/contract';
 import type { Activity } from '../activity/contract';
 import { PACKAGES } from '../phone';
 import { boot, phone, useFrame, usePhoneFields } from '../simulator';
@@ -9,7 +10,7 @@ import { focusedField, watchTextFields } from './textFields';
 function watchKeyboard(frame: HTMLIFrameElement) {
     const room = frame.parentElement!;
     new ResizeObserver(() => {
-        const hidden = frame.offsetHeight - room.offsetHeight;
+        const hidden = Math.max(0, frame.offsetHeight - room.offsetHeight - BARS.bottom);
         frame.contentDocument?.documentElement.style.setProperty('--keyboard', `${hidden}px`);
         focusedField()?.scrollIntoView({ block: 'nearest' });
     }).observe(room);

@@ -111,8 +111,8 @@ export const TOURS: Record<string, Tour> = {
             await ui.tap('Try a shake');
             await sim.phone(phone => phone.shake(1.6, 600));
             await stop('Too gentle');
-            await ui.tap(/^Snooze triggers/);
-            await stop('Resume triggers');
+            await ui.tap('Snooze');
+            await stop('Resume');
         },
     },
     schedule: {

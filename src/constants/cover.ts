@@ -82,7 +82,7 @@ export const PRIVATE_APPS = {
     why: 'Sidelong can tell which app is in front only while Full cover is on.',
     turnOn: 'Set up Full cover',
     splitScreen:
-        'In split screen, Android names only the app used last. A private app beside it stays covered only if it goes on drawing.',
+        'In split screen, Android names only the app used last. A private app beside it may be uncovered until you touch it.',
     recents: (seconds: number) =>
         `Going Home or to Recents keeps the cover for ${seconds}\u00a0s. After that, the app’s card in Recents can show.`,
     clear: 'Clear all rules',

@@ -53,6 +53,9 @@ export const LOCK = {
     fellBack: 'Biometrics are not available',
     pending: {
         off: 'Unlock to turn the guard off',
+        switchOff: 'Unlock to turn the guard off',
+        windowOn: 'Unlock to use the reading window',
+        readingWindow: 'Unlock to use the reading window',
         pause: 'Unlock to pause the guard',
         lighter: 'Unlock to lighten the cover',
         windowOff: 'Unlock to leave the reading window',

@@ -47,12 +47,12 @@ export const REASONS: Record<Reason, ReasonWords> = {
     unknownApp: {
         home: 'Covered in case of a private app',
         title: 'Covered in case of a private app',
-        body: 'Until Android says which app is in front',
+        body: 'Until Android says which app is in front. Off lifts it',
     },
     liftedHere: {
         home: 'Lifted in a private app',
         title: 'The cover is lifted in this app',
-        body: 'Until you leave it or lock the phone',
+        body: 'It is covered again when you next open it or unlock',
         short: 'Lifted in this app',
     },
     neverApp: {
@@ -94,7 +94,7 @@ export const OBSTACLES: Record<Obstacle, { title: string; body: string; short: s
         short: 'Settings unread',
     },
     crashing: {
-        title: 'Sidelong stopped after three crashes',
+        title: 'Sidelong keeps crashing',
         body: 'It starts again when you unlock the phone or open the app.',
         short: 'Crashed',
     },
@@ -127,6 +127,12 @@ export const OBSTACLES: Record<Obstacle, { title: string; body: string; short: s
         title: 'Battery use is restricted',
         body: 'Outside Sidelong the triggers get no readings, and Android may end the cover. In App info, open Battery and choose Optimised or Unrestricted.',
         short: 'Battery restricted',
+    },
+    leftOff: { title: 'Screen Guard is still off', body: 'It stopped without your asking.', short: 'Stopped' },
+    unsaved: {
+        title: 'Your latest changes are not saved',
+        body: 'They are in use until Sidelong next stops. It keeps trying.',
+        short: 'Not saved',
     },
     damaged: {
         title: 'Some settings were damaged',
@@ -162,6 +168,6 @@ export const stopMessage = (features: Feature[], reason: StopReason) =>
     `${listed(features.map(feature => FEATURES[feature]))} stopped: ${STOP_CAUSES[reason]}`;
 
 export const TOASTS = {
-    fullCoverDropped: 'Full cover is off, so your private apps are not guarded.',
+    fullCoverDropped: 'Full cover is not running, so your private apps are not guarded.',
     pageFailed: 'That page would not open. Find it in Android’s Settings.',
 };

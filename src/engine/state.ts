@@ -40,7 +40,8 @@ export interface State {
     outcome: Outcome;
     storage: StorageHealth;
     filter: FilterState;
-    recovery: { crashing: boolean };
+    /** After a run of crashes the service is held back and, if they go on, the window too. */
+    recovery: { crashing: boolean; windowHeldBack: boolean };
 }
 
 export const initialState = (phone: PhoneStatus, wall: number): State => ({
@@ -61,5 +62,5 @@ export const initialState = (phone: PhoneStatus, wall: number): State => ({
     outcome: nothingApplied(wall),
     storage: { unreadable: [], damaged: [], saveFailed: false },
     filter: INITIAL_FILTER,
-    recovery: { crashing: false },
+    recovery: { crashing: false, windowHeldBack: false },
 });

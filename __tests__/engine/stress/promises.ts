@@ -46,7 +46,11 @@ export function phoneAgreesWithEngine(phone) {
     );
     assert(state.pinDigest === null || engine.lock.hasPin || engine.lock.locked, 'a PIN is set but not asked for');
 
-    if (works(phone, 'overlay') && state.granted.includes('overlay')) {
+    if (
+        works(phone, 'overlay') &&
+        state.granted.includes('overlay') &&
+        !(state.crashTimes.length >= 6 && engine.recovery.crashing)
+    ) {
         const said = notice || warning || !works(phone, 'warning') || !state.granted.includes('post');
         const { pause, lifted } = engine.intent;
         const liftedHere = [pause, lifted].some(place => place && [state.front, null].includes(place.app));

@@ -24,7 +24,7 @@ const CLAIMS = [
     [/Triggers are snoozed/, state => state.sensorRate === null],
     [/cannot cover the screen|Needs permission/, state => !state.granted.includes('overlay')],
     [/[Bb]attery (use is )?restricted/, state => state.batteryRestricted],
-    [/three crashes|^Crashed/, state => state.crashTimes.length >= 3],
+    [/keeps crashing|^Crashed/, state => state.crashTimes.length >= 3],
 ];
 
 export const TROUBLE =

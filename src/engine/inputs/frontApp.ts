@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import type { FrontWindow } from '../events';
 import type { State } from '../state';
 import { hasAppRules, privateApps, ruleOf } from './appRules';
+import { inUse } from './phoneStatus';
 
 /** The app just left stays on screen for the length of the transition. */
 export const LEAVE_MS = 700;
@@ -11,7 +12,7 @@ export const RECENTS_MS = 8000;
 /** For this long after a switch, an event from the app just left may be a late one and not a return. */
 export const LATE_MS = 3000;
 
-/** Their windows lie over the app in front, which stays in view: permission dialogs, share and sign-in sheets. */
+/** Their windows lie over the app in front, which stays in view: permission dialogs, pickers, sign-in sheets. */
 const SHEETS = new Set([
     'android',
     SYSTEM_UI,
@@ -20,6 +21,10 @@ const SHEETS = new Set([
     'com.android.permissioncontroller',
     'com.google.android.permissioncontroller',
     'com.google.android.gms',
+    'com.android.providers.media.module',
+    'com.google.android.providers.media.module',
+    'com.android.photopicker',
+    'com.google.android.photopicker',
 ]);
 
 /** Package names, in memory only. */
@@ -30,9 +35,11 @@ export interface FrontApp {
     others: string[];
     /** The apps whose signs of life would settle a doubt. */
     inDoubt: string[];
+    /** Counts the times that the user has, or may have, moved to another app. */
+    switches: number;
 }
 
-export const UNKNOWN_FRONT: FrontApp = { app: null, others: [], inDoubt: [] };
+export const UNKNOWN_FRONT: FrontApp = { app: null, others: [], inDoubt: [], switches: 0 };
 
 /** What is known of one app's stay in front. */
 interface Stay {
@@ -45,6 +52,8 @@ interface Stay {
     leaving: string[];
     /** Those that have spoken again so soon that any of them may be the one in front. */
     rivals: FrontWindow[];
+    /** A private app that may not have gone at all. Its signs of life count for the whole stay. */
+    maybeBeside?: string;
     /** A private app that went on drawing after it was left, as the other half of a split screen does. */
     beside?: string;
     /** The owner of a window that lies over it. */
@@ -52,6 +61,8 @@ interface Stay {
 }
 
 const named = (...apps: (string | null | undefined)[]) => [...new Set(apps)].filter(app => typeof app === 'string');
+
+const ownsScreen = ({ phone }: State) => phone.app === 'visible' && !phone.multiWindow;
 
 const followed = (state: State) => state.phone.fullCover && hasAppRules(state);
 
@@ -64,14 +75,20 @@ export function createFrontApp({ get, writerOf, watch, deadlines, ports }: Conte
 
     const isPrivate = (app: string) => ruleOf(get(), app) === 'always';
 
-    function update(change: Partial<Stay>) {
+    function update(change: Partial<Stay>, switched = false) {
         stay = { ...stay, ...change };
-        const { app, recent, leaving, beside, sheet } = stay;
+        const { app, recent, leaving, maybeBeside, beside, sheet } = stay;
         const rivals = stay.rivals.map(rival => rival.packageName);
         write({
             app,
             others: named(...leaving, ...rivals, beside, sheet).filter(other => other !== app),
-            inDoubt: named(...rivals, rivals.length > 0 ? app : null, ...named(...recent).filter(isPrivate)),
+            inDoubt: named(
+                ...rivals,
+                rivals.length > 0 ? app : null,
+                maybeBeside,
+                ...named(...recent).filter(isPrivate),
+            ),
+            switches: get().front.switches + Number(switched),
         });
     }
 
@@ -80,14 +97,14 @@ export function createFrontApp({ get, writerOf, watch, deadlines, ports }: Conte
         transitionEnd.clear();
         lateEventsEnd.clear();
         stay = {
-            app: get().phone.app === 'visible' ? OWN_PACKAGE : null,
+            app: ownsScreen(get()) ? OWN_PACKAGE : null,
             kind: 'activity',
             since: 0,
             recent: [],
             leaving: [],
             rivals: [],
         };
-        update({});
+        update({}, true);
         if (stay.app === null && followed(get())) {
             // The first event may be a late one, from the app that a private one has just replaced.
             expectLateEvents({ recent: privateApps(get()) });
@@ -96,28 +113,38 @@ export function createFrontApp({ get, writerOf, watch, deadlines, ports }: Conte
 
     function expectLateEvents(change: Partial<Stay>) {
         const since = ports.clock.now();
-        update({ ...change, since });
+        update({ ...change, since }, true);
         lateEventsEnd.set(since + LATE_MS, () => update({ recent: [] }));
+    }
+
+    /** What comes up over the lock screen has not replaced the app beneath, so the wait begins at the unlock. */
+    function awaitTransition() {
+        const { kind, leaving } = stay;
+        transitionEnd.clear();
+        if (leaving.length > 0 && kind !== 'recents' && inUse(get().phone)) {
+            const ms = kind === 'home' && leaving.some(isPrivate) ? RECENTS_MS : LEAVE_MS;
+            transitionEnd.set(ports.clock.now() + ms, () => update({ leaving: [] }));
+        }
     }
 
     function arrive(app: string | null, kind: FrontWindow['kind'], rivals: FrontWindow[] = []) {
         const leaving = named(stay.app, ...get().front.others).filter(other => other !== app);
         const recent = [...new Set([stay.app, ...stay.recent])].filter(other => other !== app);
         const beside = kind === 'activity' && app !== stay.beside ? stay.beside : undefined;
-        expectLateEvents({ app, kind, recent, leaving, rivals, beside, sheet: undefined });
-        if (kind === 'recents') {
-            transitionEnd.clear();
-        } else {
-            const mayBeRecents = kind === 'home' && leaving.some(isPrivate);
-            transitionEnd.set(stay.since + (mayBeRecents ? RECENTS_MS : LEAVE_MS), () => update({ leaving: [] }));
-        }
+        // Listening has a cost, so it goes on only where a split screen is likely or would leave everything bare.
+        const maySplit =
+            kind === 'activity' && app !== OWN_PACKAGE && (stay.kind === 'activity' || ruleOf(get(), app) === 'never');
+        const maybeBeside = maySplit && !beside ? leaving.find(isPrivate) : undefined;
+        expectLateEvents({ app, kind, recent, leaving, rivals, maybeBeside, beside, sheet: undefined });
+        awaitTransition();
     }
 
     function onApp(window: FrontWindow) {
         const { packageName, kind } = window;
         const rivals = stay.rivals.filter(rival => rival.packageName !== packageName);
         if (packageName === stay.app) {
-            update({ rivals: stay.recent.length > 0 ? rivals : [], sheet: undefined });
+            update({ rivals: stay.recent.length > 0 ? rivals : [], sheet: undefined }, rivals.length > 0);
+            awaitTransition();
         } else if (!stay.recent.includes(packageName) && !stay.recent.includes(null)) {
             arrive(packageName, kind);
         } else if (isPrivate(packageName)) {
@@ -130,16 +157,14 @@ export function createFrontApp({ get, writerOf, watch, deadlines, ports }: Conte
 
     startAfresh();
     watch(followed, startAfresh);
-    watch(
-        ({ phone }) => phone.app === 'visible',
-        visible => {
-            if (!followed(get())) {
-                startAfresh();
-            } else if (visible && stay.app !== OWN_PACKAGE) {
-                arrive(OWN_PACKAGE, 'activity');
-            }
-        },
-    );
+    watch(({ phone }) => inUse(phone), awaitTransition);
+    watch(ownsScreen, owns => {
+        if (!followed(get())) {
+            startAfresh();
+        } else if (owns && stay.app !== OWN_PACKAGE) {
+            arrive(OWN_PACKAGE, 'activity');
+        }
+    });
 
     return {
         onWindow({ packageName, kind }: FrontWindow) {
@@ -167,7 +192,7 @@ export function createFrontApp({ get, writerOf, watch, deadlines, ports }: Conte
             if (rival) {
                 arrive(app, rival.kind);
             } else {
-                update(app === stay.app ? { rivals: [] } : { beside: app });
+                update(app === stay.app ? { rivals: [] } : { beside: app, maybeBeside: undefined });
             }
         },
     };

@@ -1,5 +1,5 @@
 import type { Context } from '../context';
-import type { Cover } from '../protection/cover';
+import { type Cover, NO_COVER } from '../protection/cover';
 
 export type Failure = 'show' | 'hide' | 'fullCoverWindow' | 'service' | 'warning' | 'shortcuts' | 'sensor';
 
@@ -16,8 +16,6 @@ export interface Outcome {
     /** Each stays until the same thing has succeeded, or is no longer wanted. */
     failed: Failure[];
 }
-
-export const NO_COVER: Cover = { reason: 'off', profile: null, switchedOn: null };
 
 export const nothingApplied = (wall: number): Outcome => ({
     shown: NO_COVER,

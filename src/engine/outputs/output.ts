@@ -20,7 +20,7 @@ export function createOutput<T>({ apply, onFailure, initial }: Options<T>) {
     let busy = false;
     let done = Promise.resolve();
 
-    async function catchUp() {
+    async function applyLatest() {
         busy = true;
         while (!equal(wanted, tried)) {
             const value = (tried = wanted);
@@ -46,7 +46,7 @@ export function createOutput<T>({ apply, onFailure, initial }: Options<T>) {
         set(next: T): Promise<void> {
             wanted = next;
             if (!busy) {
-                done = catchUp();
+                done = applyLatest();
             }
             return done;
         },

@@ -11,6 +11,7 @@ import { clockTime } from '../time/clockTime';
 
 /** The buttons are the first three of these that apply. */
 const OFFERED: Command[] = [
+    'restore',
     'coverAgain',
     'off',
     'retry',
@@ -18,6 +19,7 @@ const OFFERED: Command[] = [
     'pause',
     'adjust',
     'rebaseline',
+    'dismissStop',
     'endSnooze',
     'snooze',
 ];

@@ -23,7 +23,8 @@ export function shortcutFace(state: State): ShortcutFace {
     if (obstacle && isRetried(obstacle) && [cover, shown].some(each => includesTool(each.switchedOn, tool))) {
         return { ...unlit, active, command: 'retry', detail: `${trouble} · ${COMMANDS.retry.label}` };
     }
-    const detail = trouble ?? (on ? (REASONS[shown.reason].short ?? STATE_NAMES.on) : STATE_NAMES.off);
+    const status = on ? (REASONS[shown.reason].short ?? STATE_NAMES.on) : STATE_NAMES.off;
+    const detail = trouble ? `${status} · ${trouble}` : status;
     // Only the release gesture ends a panic.
     return active && tool !== 'panicDim'
         ? { ...unlit, active, detail, command: 'shortcutOff', opensApp: opensLockScreen(state, 'off') }

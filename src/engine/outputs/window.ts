@@ -1,7 +1,7 @@
 import equal from 'fast-deep-equal';
 import type { Context } from '../context';
-import type { Cover } from '../protection/cover';
-import { NO_COVER, type Recorder } from './outcome';
+import { type Cover, NO_COVER } from '../protection/cover';
+import type { Recorder } from './outcome';
 import { createOutput } from './output';
 import { clearScene, holdsTouches } from './scene/build';
 import type { Scene } from './scene/types';

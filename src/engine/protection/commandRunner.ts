@@ -14,17 +14,22 @@ interface Lock {
 }
 
 /** The one path that every command takes: wait for its settings, check that it applies, pass the lock, act. */
-export function createCommandRunner({ get, watch, storage, deadlines, ports }: Context, targets: Targets, lock: Lock) {
+export function createCommandRunner(
+    { get, store, watch, storage, deadlines, ports }: Context,
+    targets: Targets,
+    lock: Lock,
+) {
     const expiry = deadlines.alarm();
     let waiting: Command | null = null;
     /** A button that needs the unlock opens Sidelong before its command arrives. It means the place where it was pressed. */
     let outside: State | undefined;
     let openedAt = -Infinity;
 
-    watch(
-        state => (state.launch.ready && state.phone.app !== 'visible' ? state : outside),
-        state => (outside = state),
-    );
+    store.subscribe(state => {
+        if (state.launch.ready && state.phone.app !== 'visible') {
+            outside = state;
+        }
+    });
     watch(
         ({ screens }) => screens.visits,
         () => (openedAt = ports.clock.now()),
@@ -80,7 +85,7 @@ export function createCommandRunner({ get, watch, storage, deadlines, ports }: C
                 expiry.set(ports.clock.now() + WAIT_MS, takeWaiting);
             }
             // Android allows after a tap much that it refuses otherwise.
-            targets.recovery.restart();
+            targets.recovery.retryForUser();
         },
     };
 }

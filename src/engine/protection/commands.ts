@@ -6,7 +6,7 @@ import type { State } from '../state';
 import type { IntentWriter } from './intent';
 import { isRetried } from './obstacles';
 import type { PanicControl } from './panic';
-import { includesTool } from './profile';
+import { includesTool, NOTICEABLE } from './profile';
 import type { Protection } from './resolve';
 import { inPrivateApp } from './resting';
 import { listens, mayPanic } from './triggers';
@@ -14,6 +14,7 @@ import { listens, mayPanic } from './triggers';
 export type Command =
     | 'on'
     | 'off'
+    | 'switchOff'
     | 'restore'
     | 'dismissStop'
     | 'pause'
@@ -47,7 +48,7 @@ export interface Targets {
     panic: Pick<PanicControl, 'start'>;
     tilt: { rebaseline(): void };
     schedule: { skipPresentRange(): void };
-    recovery: { restart(): void };
+    recovery: { retryForUser(): void };
 }
 
 /** `state` and `now` are as they were when the command was given, which may be before an unlock. */
@@ -61,7 +62,7 @@ interface Definition {
     label: string;
     applies(now: Situation, state: State): boolean;
     /** It lowers protection, so a locked Sidelong asks for the unlock first. */
-    lowers?: true;
+    lowers?(state: State): boolean;
     /** No other command applies during a panic. */
     inPanic?: true;
     /** It waits until these have been read, because they give it its meaning. */
@@ -86,6 +87,18 @@ function shortcutOn({ phone, settings }: State, { cover }: Protection): Command 
     return tool === 'guard' ? 'on' : 'addLayer';
 }
 
+function switchOff({ intent, schedule, tilt, state, now }: Given, liftHere: boolean) {
+    intent.switchOff(liftHere ? { app: state.front.app } : null);
+    schedule.skipPresentRange();
+    if (now.cover.reason === 'tilt') {
+        tilt.rebaseline();
+    }
+}
+
+/** A reading window's band leaves the pattern out, which matters once that is more than faint. */
+const windowDropsPattern = ({ settings: { guard, pattern } }: State) =>
+    guard.mode === 'both' && pattern.opacity > NOTICEABLE;
+
 /** Everything that any control can ask for: a screen, the notification, the tile, the widget or the quick controls. */
 export const COMMANDS: Record<Command, Definition> = {
     on: {
@@ -97,14 +110,15 @@ export const COMMANDS: Record<Command, Definition> = {
     off: {
         label: 'Off',
         applies: ({ cover }) => cover.switchedOn !== null || !['off', 'liftedHere'].includes(cover.reason),
-        lowers: true,
-        effect({ intent, schedule, tilt, state, now }) {
-            intent.switchOff(inPrivateApp(state) ? { app: state.front.app } : null);
-            schedule.skipPresentRange();
-            if (now.cover.reason === 'tilt') {
-                tilt.rebaseline();
-            }
-        },
+        lowers: always,
+        effect: given => switchOff(given, inPrivateApp(given.state)),
+    },
+    // The tile takes away no more than it gave, so a private app keeps its cover.
+    switchOff: {
+        label: 'Off',
+        applies: ({ cover }) => cover.switchedOn !== null,
+        lowers: always,
+        effect: given => switchOff(given, false),
     },
     restore: {
         label: 'Turn on again',
@@ -119,8 +133,9 @@ export const COMMANDS: Record<Command, Definition> = {
     pause: {
         label: 'Pause',
         applies: ({ level }) => level !== null,
-        lowers: true,
-        effect: ({ intent, state }) => intent.pause(state.front.app),
+        lowers: always,
+        effect: ({ intent, state: { front } }) =>
+            intent.pause(front.inDoubt.some(app => app === front.app) ? null : front.app),
     },
     resume: {
         label: 'Resume',
@@ -149,7 +164,7 @@ export const COMMANDS: Record<Command, Definition> = {
     lighter: {
         label: 'Lighter',
         applies: ({ level }) => level !== null && level.lighter < level.value,
-        lowers: true,
+        lowers: always,
         needs: ['dim', 'pattern'],
         effect: ({ intent, now: { level } }) => level && intent.setLevel(level, level.lighter),
     },
@@ -162,18 +177,20 @@ export const COMMANDS: Record<Command, Definition> = {
     windowOn: {
         label: 'Window',
         applies: ({ level }) => level?.window === false,
+        lowers: windowDropsPattern,
         needs: ['cover'],
         effect: ({ intent, now }) => intent.setWindow(true, now.level?.app),
     },
     windowOff: {
         label: 'Whole screen',
         applies: ({ level }) => level?.window === true,
-        lowers: true,
+        lowers: always,
         effect: ({ intent, now }) => intent.setWindow(false, now.level?.app),
     },
     readingWindow: {
         label: 'Reading window',
         applies: always,
+        lowers: windowDropsPattern,
         needs: ['cover'],
         effect({ intent, send }) {
             intent.setWindow(true);
@@ -201,7 +218,7 @@ export const COMMANDS: Record<Command, Definition> = {
     snooze: {
         label: 'Snooze triggers',
         applies: ({ tilt, shake }) => listens(tilt) || listens(shake),
-        lowers: true,
+        lowers: always,
         effect: ({ storage, ports }) => storage.save('snooze', { until: ports.clock.wall() + SNOOZE_MS }),
     },
     endSnooze: {
@@ -222,7 +239,7 @@ export const COMMANDS: Record<Command, Definition> = {
         label: 'Try again',
         applies: ({ obstacles }) => obstacles.some(isRetried),
         inPanic: true,
-        effect: ({ recovery }) => recovery.restart(),
+        effect: ({ recovery }) => recovery.retryForUser(),
     },
 
     addLayer: {
@@ -233,7 +250,7 @@ export const COMMANDS: Record<Command, Definition> = {
     removeLayer: {
         label: 'Off',
         applies: (_, { settings }) => settings.guard.layer === settings.app.shortcutTool,
-        lowers: true,
+        lowers: always,
         effect: ({ storage }) => storage.save('guard', { layer: null }),
     },
     showHome: { label: 'Open Sidelong', applies: always, effect: ({ intent }) => intent.showHome() },
@@ -250,7 +267,7 @@ export const COMMANDS: Record<Command, Definition> = {
         inPanic: true,
         effect({ send, state, now }) {
             // A widget outlives the process that lit it. Such a tap must not switch off what was not running.
-            const off = now.commands.includes('removeLayer') ? 'removeLayer' : 'off';
+            const off = now.commands.includes('removeLayer') ? 'removeLayer' : 'switchOff';
             send(state.outcome.shortcutLit ? off : 'shortcutOn');
         },
     },
@@ -258,7 +275,8 @@ export const COMMANDS: Record<Command, Definition> = {
 
 export const COMMAND_IDS = Object.keys(COMMANDS) as Command[];
 
-export const needsUnlock = (state: State, command: Command) => state.lock.locked && COMMANDS[command].lowers === true;
+export const needsUnlock = (state: State, command: Command) =>
+    state.lock.locked && COMMANDS[command].lowers?.(state) === true;
 
 /** While the Keystore has yet to answer, a command waits for it, but opens the app only if a PIN is expected. */
 export const opensLockScreen = (state: State, command: Command) => state.lock.hasPin && needsUnlock(state, command);

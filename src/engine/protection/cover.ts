@@ -20,11 +20,13 @@ export interface Cover {
     panic?: Panic;
 }
 
+export const NO_COVER: Cover = { reason: 'off', profile: null, switchedOn: null };
+
 const OWN_SCREENS = { total: 25, marks: 6 };
 const PIN_PAD = { total: 40, marks: 40 };
 
 /** Eases over Sidelong's own screens, and passes touches for a call and the phone's lock screen. */
-function fitted(state: State, profile: Profile): Profile {
+function suitedToScreen(state: State, profile: Profile): Profile {
     const { phone, lock, screens } = state;
     if (phone.app === 'visible' && !phone.multiWindow && (phone.focused || promptOnTop(state))) {
         return screens.sideCheck ? { ...profile, shape: 'whole' } : eased(profile, lock.locked ? PIN_PAD : OWN_SCREENS);
@@ -46,8 +48,8 @@ export function coverOf(state: State, resting: Resting, cap: number): Cover {
     const tilted = state.tilt.tilted && !phone.ringing && listens(triggerStatus(state, 'tilt'));
     const shield = tilted ? tiltProfile(state, resting.profile, cap) : null;
 
-    if (!phone.canOverlay) {
-        return cover('off', null);
+    if (!phone.canOverlay || state.recovery.windowHeldBack) {
+        return NO_COVER;
     }
     if (panic) {
         // Behind the lock screen it passes touches, and is in place for the first unlocked frame.
@@ -56,5 +58,5 @@ export function coverOf(state: State, resting: Resting, cap: number): Cover {
     if (shield) {
         return cover('tilt', shield);
     }
-    return cover(resting.reason, resting.profile && fitted(state, resting.profile));
+    return cover(resting.reason, resting.profile && suitedToScreen(state, resting.profile));
 }

@@ -50,7 +50,7 @@ export function createIntent({ get, writerOf, watch, storage, deadlines, ports }
             covers[app] ? { covers: { ...covers, [app]: { ...covers[app], ...change } } } : {},
         );
 
-    function except(exception: Partial<Pick<Intent, 'pause' | 'lifted'>>) {
+    function setException(exception: Partial<Pick<Intent, 'pause' | 'lifted'>>) {
         pauseEnd.clear();
         closeControls();
         write({ pause: null, lifted: null, ...exception });
@@ -66,15 +66,21 @@ export function createIntent({ get, writerOf, watch, storage, deadlines, ports }
         },
     );
     watch(
-        ({ front }) => front.app,
-        (_, left) => {
+        ({ front }) => front,
+        ({ switches }, left) => {
             const { pause, lifted } = get().intent;
-            write({ pause: pause && { ...pause, stillThere: false }, lifted: lifted?.app === left ? null : lifted });
+            if (switches !== left.switches) {
+                write({
+                    pause: pause && { ...pause, stillThere: false },
+                    lifted: lifted?.app === left.app ? null : lifted,
+                });
+            }
         },
     );
     // An Off that needed the unlock is carried out in Sidelong. It waits for the return to its app until the relock.
     watch(
-        ({ intent, front, lock }) => lock.locked && intent.lifted !== null && intent.lifted.app !== front.app,
+        ({ intent, front, lock }) =>
+            (lock.locked || !lock.hasPin) && intent.lifted !== null && intent.lifted.app !== front.app,
         missed => missed && write({ lifted: null }),
     );
 
@@ -82,19 +88,19 @@ export function createIntent({ get, writerOf, watch, storage, deadlines, ports }
         openControls,
         closeControls,
         /** Ends Pause, and Off in a private app. */
-        clear: () => except({}),
+        clear: () => setException({}),
         switchOn(switches: Partial<Pick<Settings['guard'], 'guardEnabled' | 'layer'>>) {
-            except({});
+            setException({});
             storage.save('guard', { ...switches, stopReason: null, beforeStop: null });
         },
         switchOff(lifted: Place | null) {
-            except({ lifted });
+            setException({ lifted });
             write({ typing: false });
             storage.save('guard', { guardEnabled: false, layer: null });
         },
         pause(app: string | null) {
             const until = ports.clock.now() + PAUSE_MS;
-            except({ pause: { app, until, stillThere: true } });
+            setException({ pause: { app, until, stillThere: true } });
             pauseEnd.set(until, () => write({ pause: null }));
         },
         setTyping: (typing: boolean) => write({ typing }),

@@ -1,8 +1,7 @@
 import { RANGES } from '../../storage/documents';
+import { LIGHTEST } from './profile';
 import type { Resting } from './resting';
 
-/** Lighter stops here, short of nothing. */
-export const LIGHTEST = 10;
 const STEP = 8;
 
 /** What the quick controls adjust, in percent, with the values that Lighter and Darker would give. */

@@ -30,6 +30,7 @@ export function followLostAccess({ get, watch, storage, ports }: Context) {
     );
     watch(
         fullCoverExpected,
-        expected => !expected && hasPrivateApps(get()) && ports.phone.toast(TOASTS.fullCoverDropped),
+        expected =>
+            !expected && hasPrivateApps(get()) && !get().panic.current && ports.phone.toast(TOASTS.fullCoverDropped),
     );
 }

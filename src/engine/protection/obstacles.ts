@@ -49,13 +49,15 @@ export function obstaclesOf(state: State, needs: { service: boolean; sensor: boo
         fullCoverWindow: failed.includes('fullCoverWindow'),
         sensor: needs.sensor && failed.includes('sensor'),
         battery: needs.service && phone.batteryRestricted,
+        leftOff: phone.canOverlay && state.settings.guard.stopReason !== null && !state.schedule.active,
         damaged: anyProtective(storage.damaged),
+        unsaved: storage.saveFailed,
     });
 }
 
 export type Obstacle = ReturnType<typeof obstaclesOf>[number];
 
-/** The rest need something of the user, and Home says what. */
+/** These offer Try again. Home says what the rest need. */
 const RETRIED: Obstacle[] = ['show', 'hide', 'unreadable', 'crashing', 'service', 'fullCoverWindow', 'sensor'];
 
 export const isRetried = (obstacle: Obstacle) => RETRIED.includes(obstacle);

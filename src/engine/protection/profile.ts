@@ -11,6 +11,11 @@ import {
 /** In percent: the screen never turns fully black. */
 export const MAX_COVER = 92;
 
+/** Lighter stops here, and a private app never has less. */
+export const LIGHTEST = 10;
+/** A change of fewer points than this is hardly seen. */
+export const NOTICEABLE = 10;
+
 /** A cover's shape, and the layers on the part that is read, in percent. Whoever draws it clips it at the cap. */
 export interface Profile {
     dim: number;

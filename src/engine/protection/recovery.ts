@@ -61,15 +61,17 @@ export function createRecovery(
         });
     }
 
+    const forgiveCrashes = () => write({ crashing: false, windowHeldBack: false });
+
     /** The user is here, so even a start that has been crashing is made again. */
-    function restart() {
-        write({ crashing: false });
+    function retryForUser() {
+        forgiveCrashes();
         retry();
     }
 
     const wall = ports.clock.wall();
     const crashes = ports.phone.crashTimes().filter(at => at <= wall && wall - at < CRASH_WINDOW_MS);
-    write({ crashing: crashes.length >= CRASH_LIMIT });
+    write({ crashing: crashes.length >= CRASH_LIMIT, windowHeldBack: crashes.length >= 2 * CRASH_LIMIT });
     ports.clock.setAlarm(alarmMs(get()));
 
     watch(alarmMs, ms => ports.clock.setAlarm(ms));
@@ -82,12 +84,9 @@ export function createRecovery(
     });
     watch(
         ({ phone }) => inUse(phone),
-        unlocked => unlocked && write({ crashing: false }),
+        unlocked => unlocked && forgiveCrashes(),
     );
-    watch(
-        ({ screens }) => screens.visits,
-        () => write({ crashing: false }),
-    );
+    watch(({ screens }) => screens.visits, forgiveCrashes);
 
-    return { retry, restart };
+    return { retry, retryForUser };
 }

@@ -2,7 +2,7 @@ import { DEFAULTS, type Mode } from '../../storage/documents';
 import { hasPrivateApps, ruleOf } from '../inputs/appRules';
 import { fullCoverExpected } from '../inputs/fullCover';
 import type { State } from '../state';
-import { drawsNothing, joinedProfile, joinModes, type Profile } from './profile';
+import { drawsNothing, joinedProfile, joinModes, LIGHTEST, type Profile } from './profile';
 
 export type RestingReason =
     | 'paused'
@@ -50,7 +50,7 @@ export const inPrivateApp = (state: State) =>
     privateAppOnScreen(state) !== undefined ||
     (state.front.app === null && hasPrivateApps(state) && fullCoverExpected(state));
 
-/** What covers a private app: its own shape and intensity if it has them, and the usual cover if not. Never nothing. */
+/** What covers a private app: its own shape and intensity if it has them, and the usual cover if not. Never next to nothing. */
 export function privateCover(
     { settings }: Pick<State, 'settings'>,
     app: string | undefined,
@@ -59,9 +59,10 @@ export function privateCover(
     const own = app === undefined ? undefined : settings.appRules.covers[app];
     const layers = own ? joinModes(mode, 'dim') : mode;
     const { intensity, shape } = own ?? { ...settings.dim, ...settings.cover };
+    const tooFaint = layers !== 'pattern' && intensity + (layers === 'both' ? settings.pattern.opacity : 0) < LIGHTEST;
     const dim = {
         ...settings.dim,
-        intensity: intensity === 0 && layers === 'dim' ? DEFAULTS.dim.intensity : intensity,
+        intensity: tooFaint ? DEFAULTS.dim.intensity : intensity,
     };
     return {
         reason: app ? 'privateApp' : 'unknownApp',

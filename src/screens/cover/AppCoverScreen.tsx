@@ -8,7 +8,7 @@ import { percent } from '../../constants/common';
 import { APP_COVER } from '../../constants/cover';
 import { DIM } from '../../constants/guard';
 import { intensityLimit } from '../../engine/outputs/scene/preview';
-import { LIGHTEST } from '../../engine/protection/level';
+import { LIGHTEST } from '../../engine/protection/profile';
 import { privateCover } from '../../engine/protection/resting';
 import type { State } from '../../engine/state';
 import { useEngine, useEngineState } from '../../hooks/useEngine';
