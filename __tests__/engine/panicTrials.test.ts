@@ -11,6 +11,20 @@ test.each([false, true])('Test shows the real window for 3 s with the trigger %s
     expect(phone.state.scene).toBeNull();
 });
 
+test.each([
+    ['a test', panic => panic.test()],
+    ['a rehearsal', panic => panic.setEnabled(true)],
+])('%s ends when the screen goes off or a call rings', async (_, begin) => {
+    for (const interrupt of ['screenOff', 'ring']) {
+        const phone = await openPhone();
+        const released = begin(phone.app.panic);
+        await phone.advance(1000);
+        await phone.act(phone[interrupt]);
+        expect([phone.state.scene, phone.engineState().panic.current]).toEqual([null, null]);
+        expect(await released).toBe(false);
+    }
+});
+
 test('a real shake during a test does not end with it', async () => {
     const phone = await armed();
     phone.app.panic.test();

@@ -53,14 +53,18 @@ export function createTilt({ get, writerOf, watch, storage }: Context) {
         write({ tilted: false });
     }
 
+    /** What the gauge saw while the shield was off or snoozed must not cover the screen now. */
+    function onArmed() {
+        if (detector && get().settings.tilt.keepAngle && startingAngle()) {
+            forget();
+        } else {
+            takeAnew('latest');
+        }
+    }
+
     watch(({ phone }) => inUse(phone), forget);
     watch(wantsSamples, wanted => wanted || forget());
-    // What the gauge saw while the shield was off or snoozed must not cover the screen now.
-    watch(
-        isArmed,
-        armed =>
-            armed && detector && (get().settings.tilt.keepAngle && startingAngle() ? forget() : takeAnew('latest')),
-    );
+    watch(isArmed, armed => armed && onArmed());
     // The angle to keep is the one in use, not one stored days ago.
     watch(
         ({ settings }) => settings.tilt.keepAngle,

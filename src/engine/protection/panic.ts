@@ -89,6 +89,8 @@ export function createPanic({ get, writerOf, watch, storage, deadlines, ports }:
         ({ phone }) => phone.canOverlay,
         granted => granted || end(),
     );
+    // A trial has no service, and its timer stalls while the phone sleeps.
+    watch(mayPanic, may => may || get().panic.current?.kind === 'real' || end());
     // A second call can ring, and be answered, before the first has ended.
     watch(
         ({ phone, panic }) => (!phone.inCall || phone.ringing) && panic.current?.duringCall && panic.current,

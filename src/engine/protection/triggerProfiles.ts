@@ -1,10 +1,7 @@
 import { RANGES } from '../../storage/documents';
 import type { State } from '../state';
 import type { Panic } from './panic';
-import { MAX_COVER, MAXIMUM, modeProfile, onMarks, orDefaultDim, type Profile } from './profile';
-
-/** A tilt that would add fewer points than this would not be noticed. */
-const NOTICEABLE = 10;
+import { MAX_COVER, MAXIMUM, modeProfile, NOTICEABLE, onMarks, orDefaultDim, type Profile } from './profile';
 
 /** A tilt always adds cover: its own layers on top of what is beneath or, where that would change little, the maximum. */
 export function tiltProfile(state: State, beneath: Profile | null, cap: number): Profile {
