@@ -1,6 +1,5 @@
 import { MODE_NAMES, NOTICES, OBSTACLES, REASONS, stopMessage } from '../../constants/shell';
 import { hasPrivateApps } from '../inputs/appRules';
-import { fullCoverExpected } from '../inputs/fullCover';
 import { hasSchedule } from '../inputs/schedule';
 import type { ServiceNotice } from '../ports';
 import { type Command, COMMANDS, opensLockScreen } from '../protection/commands';
@@ -41,7 +40,7 @@ function coverWords(state: State): Omit<ServiceNotice, 'actions'> {
     const { title, body } = REASONS[shown.reason];
     if (shown.reason === 'off') {
         const ready = sentence(
-            hasPrivateApps(state) && fullCoverExpected(state) && NOTICES.privateApps,
+            hasPrivateApps(state) && NOTICES.privateApps,
             hasSchedule(state) && NOTICES.schedule,
             tilt === 'on' && NOTICES.tilt,
             shake === 'on' && NOTICES.shake,
