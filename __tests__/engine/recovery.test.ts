@@ -89,6 +89,18 @@ test('a try at Full cover never takes away the ordinary window', async () => {
     expect([...hosts]).toEqual(['overlay']);
 });
 
+test('a failure that comes and goes with each try does not keep the tries close together', async () => {
+    const phone = await phoneIn(
+        PACKAGES.messages,
+        { panic: { enabled: true } },
+        { granted: EVERYTHING, faults: { service: FAIL, fullCoverWindow: FAIL } },
+    );
+    await phone.skip(60_000);
+    phone.resetCalls();
+    await phone.skip(10 * LONGEST_RETRY_MS);
+    expect(phone.calls['service.run']).toBe(10);
+});
+
 test('the wait starts short again for each new failure', async () => {
     const phone = await guarded({ faults: { storageWrite: FAIL } });
     phone.app.settings.save('dim', { intensity: 40 });
