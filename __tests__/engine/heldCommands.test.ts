@@ -36,11 +36,46 @@ test('an Off given in a private app is forgotten if Sidelong relocks before the 
     expect(phone.visibleScene).not.toBeNull();
 });
 
-test('the widget waits for its tool when that document alone cannot be read', async () => {
-    const phone = coldPhone({ app: { version: 2, shortcutTool: 'panicDim' } });
-    await phone.act(() => phone.tapWidget());
-    expect(phone.visibleScene).toBeNull();
-    phone.store.setState({ stored: { app: JSON.stringify({ version: 1, shortcutTool: 'panicDim' }) } });
-    await phone.advance(1000);
-    expect(phone.touches).toBe('caught');
+describe('while one document cannot be read', () => {
+    const LATER_FORMAT = { version: 2 };
+
+    function mend(phone, name, fields) {
+        phone.store.setState({ stored: { ...phone.state.stored, [name]: JSON.stringify({ version: 1, ...fields }) } });
+    }
+
+    test('the widget waits for its tool', async () => {
+        const phone = coldPhone({ app: LATER_FORMAT });
+        await phone.act(() => phone.tapWidget());
+        expect(phone.visibleScene).toBeNull();
+        mend(phone, 'app', { shortcutTool: 'panicDim' });
+        await phone.advance(1000);
+        expect(phone.touches).toBe('caught');
+    });
+
+    test('a newer command takes the place of the one that waits', async () => {
+        const phone = coldPhone({ app: LATER_FORMAT });
+        await phone.act(() => phone.tapWidget());
+        await phone.act(() => phone.tapLauncherShortcut('on'));
+        mend(phone, 'app', { shortcutTool: 'panicDim' });
+        await phone.advance(1000);
+        expect([phone.state.widget.label, phone.touches]).toEqual(['Panic Dim', 'passes']);
+    });
+
+    test('the wait runs out even while the phone sleeps', async () => {
+        const phone = await phoneIn(messages, { app: LATER_FORMAT });
+        phone.setFault('storageRead', { lagMs: 120_000 });
+        mend(phone, 'app', { shortcutTool: 'dim' });
+        await phone.act(() => phone.tapWidget());
+        phone.screenOff();
+        await phone.advance(120_000);
+        expect(phone.state).toMatchObject({ scene: null, widget: { label: 'Dim', active: false } });
+    });
+
+    test('Darker starts from the stored dim, and not from the default', async () => {
+        const phone = await phoneIn(messages, { ...GUARD_ON, dim: LATER_FORMAT });
+        await phone.act(() => phone.app.send('darker'));
+        mend(phone, 'dim', { intensity: 40 });
+        await phone.advance(1000);
+        expect(phone.storedDocument('dim').intensity).toBe(48);
+    });
 });

@@ -33,6 +33,16 @@ test('a warning that could not be posted is posted later', async () => {
     expect(phone.state.warning.title).toBe(OBSTACLES.permission.title);
 });
 
+test('a widget that could not be redrawn is redrawn later', async () => {
+    const phone = await phoneIn(messages, GUARD_ON);
+    phone.setFault('shortcuts', { fail: true });
+    await phone.act(() => phone.tapAction('off'));
+    expect(phone.state.widget.active).toBe(true);
+    phone.setFault('shortcuts');
+    await phone.advance(1000);
+    expect(phone.state.widget.active).toBe(false);
+});
+
 test('a cover that is lost in a redraw is no longer claimed', async () => {
     const phone = await phoneIn(messages, GUARD_ON);
     phone.setFault('overlay', { fail: true });
