@@ -140,3 +140,33 @@ test('a window that crashes the process is held back too, in the end', async () 
     await phone.act(() => [phone.screenOff(), phone.unlock()]);
     expect(phone.state.scene).not.toBeNull();
 });
+
+test('a pattern too faint to matter gives a private app the default one', async () => {
+    const phone = await inApp(bank, { guard: { mode: 'pattern' }, pattern: { soloOpacity: 5 } });
+    expect(alphas(phone.state.scene)).toEqual([0, 0.4]);
+});
+
+test("while locked, the window asks before it drops the pattern from an app's own cover", async () => {
+    const appRules = { rules: { [bank]: 'always' }, covers: { [bank]: { intensity: 20 } } };
+    const phone = await inApp(bank, { appRules, guard: { mode: 'pattern' }, pattern: { opacity: 40 } }, WITH_PIN);
+    await phone.act(() => phone.send({ type: 'command', command: 'windowOn' }));
+    expect(phone.engineState().lock.pending).toBe('windowOn');
+});
+
+test('a split screen is over once Sidelong fills the display', async () => {
+    const phone = await inApp(bank);
+    phone.openBeside(messages);
+    await phone.advance(5000);
+    await stayIn(phone, PACKAGES.sidelong);
+    expect(phone.state.scene).toBeNull();
+});
+
+test('a snooze that outlasts a kill ends with the angle taken anew', async () => {
+    const phone = await inApp(messages, { appRules: {}, tilt: { enabled: true, baselinePitch: 40 } });
+    await phone.act(() => phone.tapAction('snooze'));
+    phone.kill();
+    phone.hold(85);
+    await phone.skip(3_600_000);
+    await phone.advance(5000);
+    expect(phone.state).toMatchObject({ scene: null, sensorRate: 10 });
+});

@@ -130,7 +130,7 @@ export function createFrontApp({ get, writerOf, watch, deadlines, ports }: Conte
     function arrive(app: string | null, kind: FrontWindow['kind'], rivals: FrontWindow[] = []) {
         const leaving = named(stay.app, ...get().front.others).filter(other => other !== app);
         const recent = [...new Set([stay.app, ...stay.recent])].filter(other => other !== app);
-        const beside = kind === 'activity' && app !== stay.beside ? stay.beside : undefined;
+        const beside = kind === 'activity' && app !== OWN_PACKAGE && app !== stay.beside ? stay.beside : undefined;
         // Listening has a cost, so it goes on only where a split screen is likely or would leave everything bare.
         const maySplit =
             kind === 'activity' && app !== OWN_PACKAGE && (stay.kind === 'activity' || ruleOf(get(), app) === 'never');

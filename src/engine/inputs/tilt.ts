@@ -63,6 +63,10 @@ export function createTilt({ get, writerOf, watch, storage }: Context) {
     }
 
     watch(({ phone }) => inUse(phone), forget);
+    watch(
+        ({ snooze }) => snooze.active,
+        () => (resuming = false),
+    );
     watch(wantsSamples, wanted => wanted || forget());
     watch(isArmed, armed => armed && onArmed());
     // The angle to keep is the one in use, not one stored days ago.

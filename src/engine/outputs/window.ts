@@ -52,13 +52,15 @@ export function createWindowOutput({ get, ports, report }: Context, record: Reco
         }
     }
 
-    function onFailure(error: unknown, { scene }: Drawing) {
+    function onFailure(error: unknown, { scene, cover }: Drawing) {
         report(error);
         inDoubt = true;
+        // A clear window is only a means to start the service, whose own failure is said and retried.
+        const covers = cover.profile !== null;
         if (scene?.host === 'accessibility') {
-            record({ fallback: true }, { fullCoverWindow: get().phone.fullCover });
+            record({ fallback: true }, { fullCoverWindow: covers && get().phone.fullCover });
         } else {
-            record(scene ? { shown: NO_COVER } : {}, { show: scene !== null, hide: scene === null });
+            record(scene ? { shown: covers ? NO_COVER : cover } : {}, { show: covers, hide: scene === null });
         }
     }
 

@@ -97,7 +97,7 @@ function switchOff({ intent, schedule, tilt, state, now }: Given, liftHere: bool
 
 /** A reading window's band leaves the pattern out, which matters once that is more than faint. */
 const windowDropsPattern = ({ settings: { guard, pattern } }: State) =>
-    guard.mode === 'both' && pattern.opacity > NOTICEABLE;
+    guard.mode !== 'dim' && pattern.opacity > NOTICEABLE;
 
 /** Everything that any control can ask for: a screen, the notification, the tile, the widget or the quick controls. */
 export const COMMANDS: Record<Command, Definition> = {
@@ -178,7 +178,7 @@ export const COMMANDS: Record<Command, Definition> = {
         label: 'Window',
         applies: ({ level }) => level?.window === false,
         lowers: windowDropsPattern,
-        needs: ['cover'],
+        needs: ['cover', 'guard', 'pattern'],
         effect: ({ intent, now }) => intent.setWindow(true, now.level?.app),
     },
     windowOff: {
@@ -191,7 +191,7 @@ export const COMMANDS: Record<Command, Definition> = {
         label: 'Reading window',
         applies: always,
         lowers: windowDropsPattern,
-        needs: ['cover'],
+        needs: ['cover', 'guard', 'pattern'],
         effect({ intent, send }) {
             intent.setWindow(true);
             send('on');

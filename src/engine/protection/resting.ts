@@ -64,9 +64,15 @@ export function privateCover(
         ...settings.dim,
         intensity: tooFaint ? DEFAULTS.dim.intensity : intensity,
     };
+    const { soloOpacity } = (settings.pattern.soloOpacity < LIGHTEST ? DEFAULTS : settings).pattern;
     return {
         reason: app ? 'privateApp' : 'unknownApp',
-        profile: joinedProfile({ ...settings, dim }, layers, layer, shape),
+        profile: joinedProfile(
+            { ...settings, dim, pattern: { ...settings.pattern, soloOpacity } },
+            layers,
+            layer,
+            shape,
+        ),
         mode: joinModes(layers, layer),
         ownedBy: own && app,
     };
