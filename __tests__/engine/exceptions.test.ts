@@ -72,6 +72,14 @@ describe('a private app stays covered', () => {
         expect(phone.visibleScene).not.toBeNull();
     });
 
+    test('when it is opened while Sidelong is still starting', async () => {
+        const phone = await inApp(messages);
+        phone.kill();
+        phone.openApp();
+        await stayIn(phone, bank);
+        expect(phone.state.scene).not.toBeNull();
+    });
+
     test('beneath the photo picker', async () => {
         const phone = await inApp(bank, {}, STILL);
         phone.showSignInSheet('com.google.android.providers.media.module');

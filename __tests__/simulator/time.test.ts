@@ -40,15 +40,15 @@ describe('time', () => {
 });
 
 describe('the alarm', () => {
-    test('rings late and once, replaces the last, and starts a dead process', async () => {
+    test('rings late, replaces the last, starts a dead process and repeats', async () => {
         const phone = openPhone();
         phone.app.clock.setAlarm(1000);
         phone.app.clock.setAlarm(20_000);
         phone.kill();
         await phone.advance(34_999);
         expect([phone.running, phone.state.alarmAt]).toEqual([false, phone.now() + 1]);
-        await phone.advance(HOUR_MS);
-        expect([phone.app.heard('wake').length, phone.state.alarmAt]).toEqual([1, null]);
+        await phone.advance(1);
+        expect([phone.app.heard('wake').length, phone.state.alarmAt]).toEqual([1, phone.now() + 105_000]);
     });
 
     test('waits for a sleeping phone to wake', async () => {

@@ -4,12 +4,14 @@ import { heldBack } from './rules';
 import type { PhoneState } from './state';
 
 const SOONEST_MS = 5000;
+const SOONEST_REPEAT_MS = 60_000;
 const LATENESS = 0.75;
 
 /** An inexact alarm rings at the end of the window that Android gives it. */
 export const alarmTakes = (askedMs: number) => Math.max(SOONEST_MS, Math.round(askedMs * (1 + LATENESS)));
 
 export function setAlarm(device: Device, inMs: number | null) {
+    device.alarmRepeatMs = Math.max(inMs ?? 0, SOONEST_REPEAT_MS);
     device.set({ alarmAt: inMs === null ? null : device.uptime() + alarmTakes(inMs) });
 }
 
@@ -22,7 +24,7 @@ export function followAlarm(device: Device) {
         cancel?.();
         if (at !== null) {
             cancel = device.after(at - device.uptime(), () => {
-                device.set({ alarmAt: null });
+                device.set({ alarmAt: device.uptime() + alarmTakes(device.alarmRepeatMs) });
                 device.broadcast();
             });
         }

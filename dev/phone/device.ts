@@ -35,6 +35,7 @@ export class Device {
     movement: ((at: number, still: Vector) => Vector) | null = null;
     /** The latest prompt went away without the user choosing. */
     promptDismissed = false;
+    alarmRepeatMs = 0;
     private readonly exemptUntil = { service: -1, launch: -1 };
     private lastId = 0;
     private stopRebind?: Cancel;

@@ -84,10 +84,10 @@ test('a waiting command is named, dropped on Cancel and carried out on unlocking
 test('a failing secure store is reported, and the app stays locked', async ({ sim, ui }) => {
     await sim.start({ pin: TEST_PIN, faults: { secrets: { fail: true } } });
     await ui.enterPin(TEST_PIN);
-    await expect(ui.text('secure storage did not answer')).toBeVisible();
+    await expect(ui.text('storage did not answer')).toBeVisible();
     await sim.phone(phone => phone.setFault('secrets', { fail: false }));
     await ui.tap('Try again');
-    await expect(ui.text('secure storage did not answer')).toBeHidden();
+    await expect(ui.text('storage did not answer')).toBeHidden();
     await expect(ui.heading(LOCKED)).toBeVisible();
 });
 

@@ -12,7 +12,7 @@ export const LOCK_PROBLEMS = {
     waiting: null,
     needsPin: null,
     wrong: 'Wrong PIN. Try again.',
-    error: 'Android’s secure storage did not answer. Try again.',
+    error: 'Android’s storage did not answer. Try again.',
     lockedOut: 'Android has stopped accepting tries for now.',
     unavailable: 'Android cannot use that method now.',
     needsProof: 'That took too long. Confirm again that it is you.',

@@ -17,7 +17,10 @@ export interface Clock {
     wall(): number;
     /** Runs in the background too, but stalls while the phone sleeps. */
     delay(ms: number, run: () => void): Cancel;
-    /** One inexact alarm, which sends `wake` even to a cached or dead process. It replaces the last; null leaves none. */
+    /**
+     * One inexact alarm, which sends `wake` even to a cached or dead process. It repeats, so that a process which dies
+     * before hearing it does not use it up. It replaces the last; null leaves none.
+     */
     setAlarm(inMs: number | null): void;
 }
 

@@ -130,10 +130,10 @@ describe.each([
         expect(phone.calls['secrets.verifyPin']).toBeUndefined();
     });
 
-    test('a first PIN can be set', async () => {
+    test('a first PIN is refused, since a Keystore failure would then open the app', async () => {
         const phone = await openPhone({}, { faults });
-        expect(await after(phone, 3000, phone.app.lock.setPin(TEST_PIN))).toBe('ok');
+        expect(await after(phone, 3000, phone.app.lock.setPin(TEST_PIN))).toBe('error');
         await phone.restart();
-        expect(locked(phone)).toBe(true);
+        expect([locked(phone), phone.state.pinDigest]).toEqual([false, null]);
     });
 });

@@ -119,9 +119,15 @@ export function createFrontApp({ get, writerOf, watch, deadlines, ports }: Conte
 
     /** What comes up over the lock screen has not replaced the app beneath, so the wait begins at the unlock. */
     function awaitTransition() {
-        const { kind, leaving } = stay;
+        const { app, kind, leaving } = stay;
         transitionEnd.clear();
-        if (leaving.length > 0 && kind !== 'recents' && inUse(get().phone)) {
+        if (!inUse(get().phone)) {
+            return;
+        }
+        if (app === OWN_PACKAGE && !ownsScreen(get())) {
+            // Whatever replaced Sidelong may have spoken before anyone was listening.
+            transitionEnd.set(ports.clock.now() + LEAVE_MS, startAfresh);
+        } else if (leaving.length > 0 && kind !== 'recents') {
             const ms = kind === 'home' && leaving.some(isPrivate) ? RECENTS_MS : LEAVE_MS;
             transitionEnd.set(ports.clock.now() + ms, () => update({ leaving: [] }));
         }
@@ -163,6 +169,8 @@ export function createFrontApp({ get, writerOf, watch, deadlines, ports }: Conte
             startAfresh();
         } else if (owns && stay.app !== OWN_PACKAGE) {
             arrive(OWN_PACKAGE, 'activity');
+        } else {
+            awaitTransition();
         }
     });
 

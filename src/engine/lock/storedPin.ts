@@ -65,8 +65,9 @@ export function createStoredPin(context: Context, write: WriteLock) {
                 return 'error';
             }
             // The copy goes first, so that a kill does not leave it saying "no PIN" while there is one.
-            await within(context, COPY_MS, storage.save('lock', { pinSet: true }));
-            const failed = (await orError(context, ports.secrets.setPin(pin))) === 'error';
+            const copied = await within(context, COPY_MS, storage.save('lock', { pinSet: true }));
+            const failed =
+                (copied !== true && !hasPin) || (await orError(context, ports.secrets.setPin(pin))) === 'error';
             record(hasPin || !failed);
             return failed ? 'error' : 'ok';
         },
