@@ -1,5 +1,5 @@
 import { PACKAGES } from '../../dev/phone';
-import { actionsOf, GUARD_ON, phoneIn } from './phones';
+import { actionsOf, EVERYTHING, GUARD_ON, phoneIn } from './phones';
 
 const ARMED = { tilt: { enabled: true, baselinePitch: 40 } };
 
@@ -38,6 +38,15 @@ test('a window that will not go is said to be there, until a later try removes i
     phone.setFault('overlay');
     await phone.advance(1000);
     expect([claims(phone), phone.state.warning]).toEqual([all(false), null]);
+});
+
+test('a Full cover window that was refused just before Off is not said to be there', async () => {
+    const phone = await phoneIn(PACKAGES.messages, GUARD_ON, { granted: EVERYTHING });
+    phone.setFault('overlay', { fail: true, lagMs: 100 });
+    await phone.act(() => phone.app.settings.adjust('dim', { intensity: 50 }));
+    phone.tapAction('off');
+    await phone.advance(5000);
+    expect(claims(phone)).toEqual(all(false));
 });
 
 test('with a dim of nothing, every surface says that there is nothing to draw', async () => {

@@ -18,12 +18,20 @@ export function createWindowOutput({ get, ports, report }: Context, record: Reco
     let sent: Scene | null = null;
     let inDoubt = false;
 
-    async function draw(scene: Scene | null) {
-        inDoubt = false;
-        if (scene) {
-            sent = scene;
-            return ports.overlay.show(scene);
+    async function show(scene: Scene) {
+        const before = sent;
+        sent = scene;
+        try {
+            await ports.overlay.show(scene);
+        } catch (error) {
+            // A refusal leaves nothing, except the ordinary window that Full cover was to replace.
+            sent = scene.host === 'accessibility' && before?.host === 'overlay' ? before : null;
+            record(sent ? {} : { shown: NO_COVER });
+            throw error;
         }
+    }
+
+    async function hide() {
         try {
             await ports.overlay.hide();
         } catch (error) {
@@ -40,7 +48,8 @@ export function createWindowOutput({ get, ports, report }: Context, record: Reco
 
     async function apply({ scene, cover }: Drawing) {
         if (inDoubt || !equal(scene, sent)) {
-            await draw(scene);
+            inDoubt = false;
+            await (scene ? show(scene) : hide());
         }
         const { shown } = get().outcome;
         if (cover.reason === 'tilt' && !['tilt', 'panic'].includes(shown.reason)) {
@@ -60,7 +69,7 @@ export function createWindowOutput({ get, ports, report }: Context, record: Reco
         if (scene?.host === 'accessibility') {
             record({ fallback: true }, { fullCoverWindow: covers && get().phone.fullCover });
         } else {
-            record(scene ? { shown: covers ? NO_COVER : cover } : {}, { show: covers, hide: scene === null });
+            record(scene && !covers ? { shown: cover } : {}, { show: covers, hide: scene === null });
         }
     }
 
