@@ -89,16 +89,27 @@ test('a try at Full cover never takes away the ordinary window', async () => {
     expect([...hosts]).toEqual(['overlay']);
 });
 
-test('a failure that comes and goes with each try does not keep the tries close together', async () => {
+test.each(['fullCoverWindow', 'overlay'])('a clear window that the %s refuses does not hurry the tries', async part => {
     const phone = await phoneIn(
         PACKAGES.messages,
         { panic: { enabled: true } },
-        { granted: EVERYTHING, faults: { service: FAIL, fullCoverWindow: FAIL } },
+        { granted: EVERYTHING, faults: { service: FAIL, [part]: FAIL } },
     );
     await phone.skip(60_000);
     phone.resetCalls();
     await phone.skip(10 * LONGEST_RETRY_MS);
     expect(phone.calls['service.run']).toBe(10);
+});
+
+test('a window is tried again soon, however long something else has been failing', async () => {
+    const phone = await guarded({ faults: { storageWrite: FAIL } });
+    for (const intensity of [40, 50]) {
+        phone.failNext('overlay');
+        phone.app.settings.save('dim', { intensity });
+        await phone.advance(FIRST_RETRY_MS);
+        expect(phone.state.scene).not.toBeNull();
+        await phone.skip(100_000);
+    }
 });
 
 test('the wait starts short again for each new failure', async () => {

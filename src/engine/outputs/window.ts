@@ -55,7 +55,7 @@ export function createWindowOutput({ get, ports, report }: Context, record: Reco
         if (cover.reason === 'tilt' && !['tilt', 'panic'].includes(shown.reason)) {
             ports.phone.haptic();
         }
-        record({ shown: cover }, { show: false, hide: false });
+        record({ shown: cover }, scene && !cover.profile ? { show: false } : { show: false, hide: false });
         if (scene?.host !== 'overlay') {
             record({ fallback: false }, { fullCoverWindow: false });
         }
@@ -64,12 +64,14 @@ export function createWindowOutput({ get, ports, report }: Context, record: Reco
     function onFailure(error: unknown, { scene, cover }: Drawing) {
         report(error);
         inDoubt = true;
-        // A clear window is only a means to start the service, whose own failure is said and retried.
         const covers = cover.profile !== null;
         if (scene?.host === 'accessibility') {
             record({ fallback: true }, { fullCoverWindow: covers && get().phone.fullCover });
+        } else if (scene && !covers) {
+            // A clear window comes and goes with each try at the service. A failure that did so too would hurry the tries.
+            record({ shown: cover }, { show: false });
         } else {
-            record(scene && !covers ? { shown: cover } : {}, { show: covers, hide: scene === null });
+            record({}, { show: covers, hide: !covers });
         }
     }
 

@@ -36,8 +36,6 @@ export function createRecovery(
 ) {
     const write = writerOf('recovery');
     const nextTry = deadlines.alarm();
-    /** At one time, since everything last worked. */
-    let mostFailures = 0;
 
     /** Does nothing while nothing fails. */
     function retry() {
@@ -77,13 +75,10 @@ export function createRecovery(
     ports.clock.setAlarm(alarmMs(get()));
 
     watch(alarmMs, ms => ports.clock.setAlarm(ms));
-    watch(countFailures, count => {
-        // A retry can itself fail something for a moment, and that must not keep the wait short.
-        if (count > mostFailures) {
-            mostFailures = count;
+    watch(countFailures, (count, before) => {
+        if (count > before) {
             retryIn(FIRST_RETRY_MS);
         } else if (count === 0) {
-            mostFailures = 0;
             nextTry.clear();
         }
     });
