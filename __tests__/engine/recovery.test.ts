@@ -112,6 +112,15 @@ test('a window is tried again soon, however long something else has been failing
     }
 });
 
+test('Full cover is tried again for a cover that follows its refusal of a clear window', async () => {
+    const phone = coldPhone({ panic: { enabled: true } }, { granted: EVERYTHING, faults: { service: { lagMs: 500 } } });
+    phone.failNext('fullCoverWindow');
+    await phone.act(phone.update);
+    phone.tapWidget();
+    await phone.advance(2000);
+    expect([phone.state.errors.length, phone.state.scene.host]).toEqual([1, 'accessibility']);
+});
+
 test('the wait starts short again for each new failure', async () => {
     const phone = await guarded({ faults: { storageWrite: FAIL } });
     phone.app.settings.save('dim', { intensity: 40 });

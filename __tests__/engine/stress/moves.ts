@@ -87,7 +87,8 @@ const PHONE = {
     notify: [anyApp, (phone, app) => phone.notify(app, { title: SECRET_TEXT, text: SECRET_TEXT, key: SECRET_TEXT })],
 };
 
-const withPin = (app, act) => app.lock.confirmPin(TEST_PIN).then(() => act());
+const withPin = (app, act) =>
+    app.store.getState().lock.hasPin ? app.lock.confirmPin(TEST_PIN).then(() => act()) : act();
 
 const SCREENS = {
     guard: [oneOf(['on', 'off', 'restore']), (app, command) => app.send(command), SWITCHES],

@@ -51,13 +51,15 @@ export function createWindowOutput({ get, ports, report }: Context, record: Reco
             inDoubt = false;
             await (scene ? show(scene) : hide());
         }
-        const { shown } = get().outcome;
+        const { shown, fallback } = get().outcome;
         if (cover.reason === 'tilt' && !['tilt', 'panic'].includes(shown.reason)) {
             ports.phone.haptic();
         }
         record({ shown: cover }, scene && !cover.profile ? { show: false } : { show: false, hide: false });
         if (scene?.host !== 'overlay') {
             record({ fallback: false }, { fullCoverWindow: false });
+        } else if (fallback && cover.profile) {
+            record({}, { fullCoverWindow: get().phone.fullCover });
         }
     }
 
