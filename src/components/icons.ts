@@ -14,7 +14,6 @@ export { default as ChevronsUpDown } from 'lucide-react-native/icons/chevrons-up
 export { default as CircleAlert } from 'lucide-react-native/icons/circle-alert';
 export { default as Clock } from 'lucide-react-native/icons/clock';
 export { default as Columns2 } from 'lucide-react-native/icons/columns-2';
-export { default as Crosshair } from 'lucide-react-native/icons/crosshair';
 export { default as Delete } from 'lucide-react-native/icons/delete';
 export { default as ExternalLink } from 'lucide-react-native/icons/external-link';
 export { default as Eye } from 'lucide-react-native/icons/eye';
@@ -23,7 +22,6 @@ export { default as FingerprintPattern } from 'lucide-react-native/icons/fingerp
 export { default as Grid3x3 } from 'lucide-react-native/icons/grid-3x3';
 export { default as Info } from 'lucide-react-native/icons/info';
 export { default as KeyRound } from 'lucide-react-native/icons/key-round';
-export { default as Keyboard } from 'lucide-react-native/icons/keyboard';
 export { default as Landmark } from 'lucide-react-native/icons/landmark';
 export { default as Layers } from 'lucide-react-native/icons/layers';
 export { default as LayoutGrid } from 'lucide-react-native/icons/layout-grid';
@@ -33,7 +31,6 @@ export { default as Moon } from 'lucide-react-native/icons/moon';
 export { default as PanelRight } from 'lucide-react-native/icons/panel-right';
 export { default as PanelTop } from 'lucide-react-native/icons/panel-top';
 export { default as Pause } from 'lucide-react-native/icons/pause';
-export { default as Pin } from 'lucide-react-native/icons/pin';
 export { default as Play } from 'lucide-react-native/icons/play';
 export { default as Plus } from 'lucide-react-native/icons/plus';
 export { default as RefreshCw } from 'lucide-react-native/icons/refresh-cw';

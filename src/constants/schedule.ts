@@ -42,6 +42,7 @@ export const SCHEDULE = {
     allOff: 'Every range is off',
     always: 'All day, every day',
     onAt: (when: string) => `On at ${when}`,
+    outlasted: (when: string) => `The guard stays on past ${when}`,
     until: (when: string) => `Until ${when}`,
     onDay: (time: string, day: number) => `${time} on ${dayName(day)}`,
     byHand: 'You turned the guard on, so it stays on between ranges',

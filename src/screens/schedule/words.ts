@@ -27,5 +27,6 @@ export function whatComesNext({ schedule: { active, change }, settings, phone }:
     }
     const time = timeOfDay(change.minute, phone.uses24Hour);
     const when = change.day === null ? time : SCHEDULE.onDay(time, change.day);
-    return active ? SCHEDULE.until(when) : SCHEDULE.onAt(when);
+    const ending = settings.guard.guardEnabled ? SCHEDULE.outlasted : SCHEDULE.until;
+    return active ? ending(when) : SCHEDULE.onAt(when);
 }
