@@ -41,5 +41,5 @@ export const HOME = {
         allowList: 'No notification is hidden until you have.',
         done: 'I have set them again',
     },
-    statuses: { noSensor: 'No sensor', stopped: 'Stopped', snoozed: 'Snoozed' },
+    statuses: { noSensor: 'No sensor', snoozed: 'Snoozed' },
 };

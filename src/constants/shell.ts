@@ -14,7 +14,13 @@ export const TOOL_NAMES: Record<ShortcutTool, string> = {
     panicDim: 'Panic Dim',
 };
 
-export const STATE_NAMES = { on: 'On', off: 'Off', paused: 'Paused', needsPermission: 'Needs permission' };
+export const STATE_NAMES = {
+    on: 'On',
+    off: 'Off',
+    paused: 'Paused',
+    stopped: 'Stopped',
+    needsPermission: 'Needs permission',
+};
 
 interface ReasonWords {
     /** Under Home's title. */
@@ -128,7 +134,11 @@ export const OBSTACLES: Record<Obstacle, { title: string; body: string; short: s
         body: 'Outside Sidelong the triggers get no readings, and Android may end the cover. In App info, open Battery and choose Optimised or Unrestricted.',
         short: 'Battery restricted',
     },
-    leftOff: { title: 'Screen Guard is still off', body: 'It stopped without your asking.', short: 'Stopped' },
+    leftOff: {
+        title: 'Screen Guard is still off',
+        body: 'It stopped without your asking.',
+        short: STATE_NAMES.stopped,
+    },
     unsaved: {
         title: 'Your latest changes are not saved',
         body: 'They are in use until Sidelong next stops. It keeps trying.',

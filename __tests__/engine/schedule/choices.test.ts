@@ -98,6 +98,12 @@ test.each([
     expect([await changesUntil(phone, '23:00'), covered(phone)]).toEqual([[], true]);
 });
 
+test('the row promises no end to a guard that was turned on by hand', async () => {
+    const phone = await phoneAt('12:00', [range(11, 13)]);
+    await send(phone, 'on');
+    expect(rowSays(phone)).toBe('The guard stays on past 13:00');
+});
+
 test('Pause inside a range comes back by itself', async () => {
     const phone = await phoneAt('09:00', [WORK]);
     await send(phone, 'pause');

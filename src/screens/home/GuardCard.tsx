@@ -7,6 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { HOME } from '../../constants/home';
 import { MODE_NAMES, STATE_NAMES, TOOL_NAMES } from '../../constants/shell';
 import { useHost } from '../../context/host';
+import type { Protection } from '../../engine/protection/resolve';
 import { guardMode } from '../../engine/protection/resting';
 import { useEngineState } from '../../hooks/useEngine';
 import { useLayout } from '../../hooks/useLayout';
@@ -16,6 +17,13 @@ import { RADIUS, SPACE, themed, usePalette } from '../../theme';
 import { PauseRow } from './PauseRow';
 
 const CORNERS = { start: { x: 0, y: 0 }, end: { x: 0.8, y: 1 } };
+
+function statusOf({ cover, shown, obstacles }: Protection) {
+    if (shown.switchedOn === null) {
+        return cover.switchedOn !== null && obstacles.includes('show') ? 'stopped' : 'off';
+    }
+    return shown.reason === 'paused' ? 'paused' : 'on';
+}
 
 function ModeChip() {
     const styles = useStyles();
@@ -40,9 +48,7 @@ export function GuardCard() {
     const { cramped } = useLayout();
     // The switch moves at once. The word beside it waits for the screen.
     const on = useProtection(({ cover }) => cover.switchedOn !== null);
-    const status = useProtection(({ shown }) =>
-        shown.switchedOn === null ? 'off' : shown.reason === 'paused' ? 'paused' : 'on',
-    );
+    const status = useProtection(statusOf);
     const disabled = useEngineState(state => !state.phone.canOverlay);
     return (
         <View style={[styles.card, status === 'on' && styles.lit]}>

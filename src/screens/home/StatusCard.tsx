@@ -16,7 +16,7 @@ const BADGES: Record<TriggerStatus, BadgeProps> = {
     needsPermission: { text: STATE_NAMES.needsPermission, tone: 'caution' },
     noSensor: { text: HOME.statuses.noSensor, tone: 'quiet' },
     snoozed: { text: HOME.statuses.snoozed, tone: 'caution' },
-    stopped: { text: HOME.statuses.stopped, tone: 'alert' },
+    stopped: { text: STATE_NAMES.stopped, tone: 'alert' },
 };
 
 export function StatusCard() {
