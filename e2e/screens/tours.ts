@@ -1,4 +1,4 @@
-import { PACKAGES, TEST_PIN, WRONG_PIN } from '../../dev/phone';
+import { TEST_PIN, WRONG_PIN } from '../../dev/phone';
 import type { Setup, Simulator } from '../fixtures';
 import type { Controls } from './controls';
 

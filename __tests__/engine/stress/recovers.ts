@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { PACKAGES } from '../../../dev/phone';
 import { mend } from './moves';
 import { isCovered } from './promises';
 import { storedFields } from './stored';
