@@ -142,6 +142,14 @@ describe('a quick return', () => {
         expect(covered(phone)).toBe(true);
     });
 
+    test('from Sidelong to the app before it covers nothing', async () => {
+        const phone = await inApp(messages);
+        await phone.act(() => phone.openApp());
+        phone.resetCalls();
+        await stayIn(phone, messages);
+        expect([phone.state.scene, phone.calls['overlay.show']]).toEqual([null, undefined]);
+    });
+
     test('to an app that draws nothing is believed at its first touch', async () => {
         const phone = await inApp(messages, {}, { stillApps: true });
         await phone.act(() => phone.openApp(bank));

@@ -19,6 +19,7 @@ export const STATE_NAMES = {
     off: 'Off',
     paused: 'Paused',
     stopped: 'Stopped',
+    failed: 'Failed',
     needsPermission: 'Needs permission',
 };
 

@@ -126,7 +126,8 @@ export function createFrontApp({ get, writerOf, watch, deadlines, ports }: Conte
         }
         if (app === OWN_PACKAGE && !ownsScreen(get())) {
             // Whatever replaced Sidelong may have spoken before anyone was listening.
-            transitionEnd.set(ports.clock.now() + LEAVE_MS, startAfresh);
+            const ms = stay.rivals.length > 0 ? LATE_MS : LEAVE_MS;
+            transitionEnd.set(ports.clock.now() + ms, () => update({ app: null, leaving: [] }, true));
         } else if (leaving.length > 0 && kind !== 'recents') {
             const ms = kind === 'home' && leaving.some(isPrivate) ? RECENTS_MS : LEAVE_MS;
             transitionEnd.set(ports.clock.now() + ms, () => update({ leaving: [] }));
@@ -158,6 +159,7 @@ export function createFrontApp({ get, writerOf, watch, deadlines, ports }: Conte
             arrive(packageName, kind, stay.app ? [...rivals, { packageName: stay.app, kind: stay.kind }] : rivals);
         } else {
             expectLateEvents({ rivals: [...rivals, window] });
+            awaitTransition();
         }
     }
 

@@ -20,7 +20,7 @@ const CORNERS = { start: { x: 0, y: 0 }, end: { x: 0.8, y: 1 } };
 
 function statusOf({ cover, shown, obstacles }: Protection) {
     if (shown.switchedOn === null) {
-        return cover.switchedOn !== null && obstacles.includes('show') ? 'stopped' : 'off';
+        return cover.switchedOn !== null && obstacles.includes('show') ? 'failed' : 'off';
     }
     return shown.reason === 'paused' ? 'paused' : 'on';
 }
