@@ -26,7 +26,7 @@ export const SETTINGS = {
         title: 'Reset all settings?',
         body:
             'This turns off the guard, the triggers, Full cover and notification hiding, removes your PIN and ' +
-            'forgets your choices for each app. It cannot be undone.',
+            'forgets your schedule and your choices for each app. It cannot be undone.',
         confirm: 'Reset',
     },
 };

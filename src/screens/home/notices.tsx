@@ -43,27 +43,29 @@ export function ObstacleNotices() {
     const button = useCommandButton();
     const { permissions } = useEngine();
     const { navigate } = useStack();
+    const obstacles = useProtection(now => now.obstacles);
     const remedies: Partial<Record<Obstacle, Action>> = {
         fullCoverOff: { label: PRIVATE_APPS.turnOn, onPress: () => navigate('FullCover') },
         fullCoverDead: { label: FULL_COVER.openPage, onPress: () => permissions.openPage('fullCover') },
         battery: { label: HOME.battery, onPress: () => permissions.openPage('battery') },
     };
     // The lost permission and damaged settings have notices of their own.
-    return useProtection(now => now.obstacles).map(obstacle => {
+    const notices = obstacles.map(obstacle => {
         const { title, body } = OBSTACLES[obstacle];
-        const action = isRetried(obstacle) ? button('retry') : remedies[obstacle];
-        return (
-            action && (
-                <Notice
-                    key={obstacle}
-                    tone={isRetried(obstacle) ? 'alert' : 'caution'}
-                    title={title}
-                    body={body}
-                    actions={[action]}
-                />
-            )
-        );
+        const action = remedies[obstacle];
+        return action && <Notice key={obstacle} title={title} body={body} actions={[action]} />;
     });
+    // One press retries them all, so they share a card.
+    const [worst, ...others] = obstacles.filter(isRetried).map(obstacle => OBSTACLES[obstacle]);
+    const alsoDown = others.map(({ title }) => ` ${title}.`).join('');
+    return (
+        <>
+            {worst && (
+                <Notice tone="alert" title={worst.title} body={worst.body + alsoDown} actions={[button('retry')]} />
+            )}
+            {notices}
+        </>
+    );
 }
 
 export function NothingShownNotice() {

@@ -23,11 +23,11 @@ export function FilterConsentDialog({ navigation }: ScreenProps<'FilterConsent'>
     return (
         <Dialog title={words.title} confirm={{ label: words.confirm, onPress: turnOn }}>
             {refused && <PermissionNotice permission="post" reason={FILTER.needsPost} />}
-            <Text>{effects.filter(Boolean).join(' ')}</Text>
-            <Hint>{words.spared}</Hint>
             <Text variant="detail" ink="caution">
                 {words.caution}
             </Text>
+            <Text>{effects.filter(Boolean).join(' ')}</Text>
+            <Hint>{words.spared}</Hint>
         </Dialog>
     );
 }
